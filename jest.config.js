@@ -1,0 +1,7 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/unit'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native|react-native|@reduxjs|immer|uuid))',
+  ],
+};
