@@ -35,6 +35,22 @@ export function createField(
   return { charges: merged.filter(charge => charge.q !== 0), law };
 }
 
+/** Returns the field with every sign flipped, in which E points the other way. */
+export function negateField({ charges, law }: Field): Field {
+  return { charges: charges.map(({ x, y, q }) => ({ x, y, q: -q })), law };
+}
+
+export function isSameField(first: Field, second: Field): boolean {
+  return (
+    first.law === second.law &&
+    first.charges.length === second.charges.length &&
+    first.charges.every(({ x, y, q }, index) => {
+      const other = second.charges[index];
+      return x === other.x && y === other.y && q === other.q;
+    })
+  );
+}
+
 /** Writes E(x, y) to `result`, so that hot loops do not allocate. */
 export function evaluateField(
   { charges, law }: Field,

@@ -56,3 +56,12 @@ export function expandBounds(
     maxY: bounds.maxY + marginY,
   };
 }
+
+export function isSameBounds(first: Bounds, second: Bounds): boolean {
+  return (
+    first.minX === second.minX &&
+    first.maxX === second.maxX &&
+    first.minY === second.minY &&
+    first.maxY === second.maxY
+  );
+}

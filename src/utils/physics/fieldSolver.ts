@@ -1,0 +1,101 @@
+import { createField } from './field';
+import { createGridSolver } from './grid/gridSolver';
+import type { FieldLayers, LayerRequest } from './layers';
+import { createLineSolver } from './lines/lineSolver';
+
+export interface FieldSolver {
+  /**
+   * Replaces the input and abandons unfinished work. Cheap. An unchanged input
+   * invalidates nothing, and a changed setting only the layers that depend on it.
+   */
+  setRequest(request: LayerRequest): void;
+  /**
+   * Does one frame of work within about `budgetMs` (Infinity finishes
+   * everything) and returns the layers to draw now. Returns the same object if
+   * nothing changed.
+   */
+  solveFrame(budgetMs: number): FieldLayers;
+  /** False while further `solveFrame` calls would add something. */
+  isComplete(): boolean;
+}
+
+/** The part of a frame's budget that lines cannot take from the grid layers. */
+const GRID_BUDGET_SHARE = 0.4;
+
+export function createFieldSolver(getTimeMs: () => number): FieldSolver {
+  const lineSolver = createLineSolver(getTimeMs);
+  const gridSolver = createGridSolver(getTimeMs);
+  let layers = collectLayers();
+
+  function collectLayers(): FieldLayers {
+    return {
+      lineBatches: lineSolver.getBatches(),
+      contours: gridSolver.getContours(),
+      heat: gridSolver.getHeat(),
+    };
+  }
+
+  function hasNewLayers(): boolean {
+    const { lineBatches, contours, heat } = collectLayers();
+    return (
+      lineBatches !== layers.lineBatches ||
+      contours !== layers.contours ||
+      heat !== layers.heat
+    );
+  }
+
+  function setRequest(request: LayerRequest): void {
+    const { charges, law, settings, activeChargeIndex } = request;
+    const field = createField(charges, law);
+    const bounds = { ...request.bounds };
+    const hasCharges = field.charges.length > 0;
+    const isGesture = activeChargeIndex !== null;
+    const stillCharges = charges.filter(
+      (_, index) => index !== activeChargeIndex,
+    );
+
+    lineSolver.setInput(
+      hasCharges && settings.showFieldLines
+        ? { field, bounds, density: settings.lineDensity }
+        : null,
+      isGesture,
+    );
+    gridSolver.setInput({
+      field,
+      bounds,
+      stillField: isGesture ? createField(stillCharges, law) : null,
+      levelCount:
+        hasCharges && settings.showEquipotentials
+          ? settings.equipotentialLevels
+          : null,
+      heatScale: hasCharges && settings.showHeatmap ? settings.heatScale : null,
+    });
+  }
+
+  function solveFrame(budgetMs: number): FieldLayers {
+    const startMs = getTimeMs();
+    gridSolver.advance(startMs + budgetMs * GRID_BUDGET_SHARE);
+    lineSolver.advance(startMs + budgetMs);
+    gridSolver.advance(startMs + budgetMs);
+
+    if (hasNewLayers()) {
+      layers = collectLayers();
+    }
+    return layers;
+  }
+
+  function isComplete(): boolean {
+    return (
+      lineSolver.isComplete() && gridSolver.isComplete() && !hasNewLayers()
+    );
+  }
+
+  return { setRequest, solveFrame, isComplete };
+}
+
+/** Solves `request` completely in one call. */
+export function solveLayers(request: LayerRequest): FieldLayers {
+  const solver = createFieldSolver(() => 0);
+  solver.setRequest(request);
+  return solver.solveFrame(Infinity);
+}

@@ -1,0 +1,136 @@
+import type { Point } from '../geometry';
+import type { Contour } from '../layers';
+import type { Task } from '../task';
+import type { GridLayout } from './gridLayout';
+
+/** A saddle's mean equals the level if it is this close, relative to its corners. */
+const SADDLE_TOLERANCE = 1e-6;
+
+/**
+ * Marching squares for all `levels` (ascending) in one pass. A node's band is
+ * the number of levels at or below its value, so a cell whose corners share a
+ * band has no contour.
+ */
+export function* traceContours(
+  layout: GridLayout,
+  values: Float64Array,
+  levels: readonly number[],
+): Task<Contour[]> {
+  const contours = levels.map((level): Contour => ({ level, segments: [] }));
+  const bandEdges = [-Infinity, ...levels, Infinity];
+  const bands = new Uint8Array(layout.columnCount);
+  for (let row = 0; row < layout.rowCount; row++) {
+    marchRow(layout, values, row, bandEdges, bands, contours);
+    yield;
+  }
+  return contours;
+}
+
+/**
+ * Adds the segments of the cells above `row`. `bands` holds the bands of the
+ * previous row on entry, and those of `row` on return.
+ */
+function marchRow(
+  { bounds, columnCount, cellWidth, cellHeight }: GridLayout,
+  values: Float64Array,
+  row: number,
+  bandEdges: readonly number[],
+  bands: Uint8Array,
+  contours: readonly Contour[],
+): void {
+  const { max, min } = Math;
+  const bottomY = bounds.minY + row * cellHeight;
+  const topY = bounds.minY + (row - 1) * cellHeight;
+  const rowStart = row * columnCount;
+  let band = 0;
+  let lowerEdge = bandEdges[0];
+  let upperEdge = bandEdges[1];
+  let topBand = 0;
+  for (let column = 0; column < columnCount; column++) {
+    const node = rowStart + column;
+    const value = values[node];
+    const leftBand = band;
+    const topLeftBand = topBand;
+    while (value >= upperEdge) {
+      lowerEdge = upperEdge;
+      upperEdge = bandEdges[++band + 1];
+    }
+    while (value < lowerEdge) {
+      upperEdge = lowerEdge;
+      lowerEdge = bandEdges[--band];
+    }
+    topBand = bands[column];
+    if (band === topBand && band === leftBand && band === topLeftBand) {
+      continue;
+    }
+    bands[column] = band;
+    if (row === 0 || column === 0) {
+      continue;
+    }
+
+    const leftX = bounds.minX + (column - 1) * cellWidth;
+    const rightX = bounds.minX + column * cellWidth;
+    const firstIndex = min(band, leftBand, topBand, topLeftBand);
+    const endIndex = max(band, leftBand, topBand, topLeftBand);
+    for (let index = firstIndex; index < endIndex; index++) {
+      const { level, segments } = contours[index];
+      marchCell(
+        segments,
+        leftX,
+        rightX,
+        topY,
+        bottomY,
+        values[node - columnCount - 1] - level,
+        values[node - columnCount] - level,
+        values[node - 1] - level,
+        value - level,
+      );
+    }
+  }
+}
+
+/** Adds one cell's segments. The corner values are relative to the level. */
+function marchCell(
+  segments: Point[],
+  leftX: number,
+  rightX: number,
+  topY: number,
+  bottomY: number,
+  topLeft: number,
+  topRight: number,
+  bottomLeft: number,
+  bottomRight: number,
+): void {
+  const width = rightX - leftX;
+  const height = bottomY - topY;
+  const startLength = segments.length;
+  if (topLeft < 0 !== topRight < 0) {
+    const t = topLeft / (topLeft - topRight);
+    segments.push({ x: leftX + t * width, y: topY });
+  }
+  if (topRight < 0 !== bottomRight < 0) {
+    const t = topRight / (topRight - bottomRight);
+    segments.push({ x: rightX, y: topY + t * height });
+  }
+  if (bottomLeft < 0 !== bottomRight < 0) {
+    const t = bottomLeft / (bottomLeft - bottomRight);
+    segments.push({ x: leftX + t * width, y: bottomY });
+  }
+  if (topLeft < 0 !== bottomLeft < 0) {
+    const t = topLeft / (topLeft - bottomLeft);
+    segments.push({ x: leftX, y: topY + t * height });
+  }
+
+  const isSaddle = segments.length - startLength === 4;
+  if (isSaddle) {
+    const [top, right, bottom, left] = segments.splice(startLength);
+    const mean = (topLeft + topRight + bottomLeft + bottomRight) / 4;
+    if (Math.abs(mean) <= SADDLE_TOLERANCE * Math.abs(topLeft - topRight)) {
+      segments.push(top, bottom, left, right);
+    } else if (mean < 0 === topLeft < 0) {
+      segments.push(top, right, bottom, left);
+    } else {
+      segments.push(top, left, bottom, right);
+    }
+  }
+}
