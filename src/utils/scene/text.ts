@@ -1,0 +1,28 @@
+import { MAX_NAME_LENGTH } from './limits';
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function truncateText(text: string, maxCodePointCount: number): string {
+  return Array.from(text).slice(0, maxCodePointCount).join('');
+}
+
+/** Appends `suffix`, truncating `name` so that the result is a valid name. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  const stemLength = MAX_NAME_LENGTH - countCodePoints(suffix) - 1;
+  return `${truncateText(name, stemLength).trimEnd()} ${suffix}`;
+}
+
+/** Formats with at most two decimals and a typographic minus sign. */
+export function formatNumber(value: number): string {
+  return String(Number(value.toFixed(2))).replace('-', '−');
+}
+
+export function formatStrength(q: number): string {
+  return q > 0 ? `+${formatNumber(q)}` : formatNumber(q);
+}
+
+export function formatTimeScale(timeScale: number): string {
+  return timeScale === 1 ? '1×' : `1/${1 / timeScale}×`;
+}
