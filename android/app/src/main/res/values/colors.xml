@@ -1,0 +1,3 @@
+<resources>
+    <color name="window_background">#FBFAF6</color>
+</resources>
