@@ -17,14 +17,19 @@ export interface Viewport extends Size {
 
 /** Screen points kept around each charge and the emitter. */
 export const OBJECT_MARGIN = 32;
+const MIN_DISC_SCALE = 290;
 
 export function getScreenBounds({ width, height }: Size): Bounds {
   return { minX: 0, maxX: width, minY: 0, maxY: height };
 }
 
-function fitAxis(availableLength: number, centerOffsets: number[]): number {
+function fitAxis(
+  availableLength: number,
+  centerOffsets: number[],
+  margin: number,
+): number {
   const maxOffset = Math.max(...centerOffsets.map(Math.abs));
-  const halfLength = Math.max(availableLength / 2 - OBJECT_MARGIN, 1);
+  const halfLength = Math.max(availableLength / 2 - margin, 1);
   return Math.min(Math.max(availableLength, 1), halfLength / maxOffset);
 }
 
@@ -33,16 +38,19 @@ export function fitViewport(
   { charges, emitter }: SceneContent,
   { width, height }: Size,
   freeArea: Bounds = getScreenBounds({ width, height }),
+  margin: number = OBJECT_MARGIN,
 ): Viewport {
   const points: Point[] = [...charges, emitter];
   const scale = Math.min(
     fitAxis(
       freeArea.maxX - freeArea.minX,
       points.map(point => point.x - WORLD_CENTER.x),
+      margin,
     ),
     fitAxis(
       freeArea.maxY - freeArea.minY,
       points.map(point => point.y - WORLD_CENTER.y),
+      margin,
     ),
   );
   const origin = {
@@ -73,7 +81,9 @@ export function convertToWorld(
 }
 
 /** Returns a disc's screen radius. It covers the field lines' seed circle. */
-export function getChargeRadius({ scale }: Viewport, q: number): number {
-  const minScale = 290;
-  return Math.max(scale, minScale) * (0.021 + 0.004 * Math.sqrt(Math.abs(q)));
+export function getChargeRadius(viewport: Viewport, q: number): number {
+  // Discs stop shrinking when a wide scene zooms the view out.
+  const minScale = Math.min(viewport.width, viewport.height, MIN_DISC_SCALE);
+  const worldRadius = 0.021 + 0.004 * Math.sqrt(Math.abs(q));
+  return Math.max(viewport.scale, minScale) * worldRadius;
 }

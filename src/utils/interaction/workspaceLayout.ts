@@ -1,4 +1,5 @@
 import {
+  clamp,
   clampPoint,
   containsPoint,
   expandBounds,
@@ -35,25 +36,33 @@ const MIN_TABLET_SIDE = 600;
 const GAP = 8;
 const BAR_HEIGHT = 48;
 const TOOLBAR_THICKNESS = 62;
+const MIN_TOOLBAR_LENGTH = 316;
 const MAX_TOOLBAR_LENGTH = 460;
 const RAIL_WIDTH = 72;
 const MAX_RAIL_LENGTH = 720;
-const EMITTER_BAR_WIDTH = 340;
-const HISTORY_BUTTONS_WIDTH = 92;
+const EMITTER_BAR_WIDTH = 330;
+const MIN_TITLE_STRIP_WIDTH = 170;
+const MAX_TITLE_STRIP_WIDTH = 430;
 const EDGE_BAND_WIDTH = 16;
+const SUBJECT_CLEARANCE = 48;
 
 function centerSpan(
   min: number,
   max: number,
-  maxLength: number,
+  length: number,
 ): [number, number] {
-  const margin = Math.max(0, (max - min - maxLength) / 2);
+  const margin = (max - min - length) / 2;
   return [min + margin, max - margin];
+}
+
+function getTitleStrip(area: Bounds): Bounds {
+  const maxX = Math.min(area.maxX, area.minX + MAX_TITLE_STRIP_WIDTH);
+  return { ...area, maxX, maxY: area.minY + BAR_HEIGHT };
 }
 
 /** Puts the title strip at the top of `area` and the emitter bar below. */
 function stackBars(area: Bounds, toolbar: Bounds): ControlRegions {
-  const titleStrip = { ...area, maxY: area.minY + BAR_HEIGHT };
+  const titleStrip = getTitleStrip(area);
   const emitterBar = {
     ...area,
     minX: Math.max(area.minX, area.maxX - EMITTER_BAR_WIDTH),
@@ -63,28 +72,34 @@ function stackBars(area: Bounds, toolbar: Bounds): ControlRegions {
   return { titleStrip, toolbar, emitterBar, freeArea };
 }
 
+/** On the smallest phones the toolbar overhangs the margins to fit its buttons. */
+function getPhoneToolbarSpan(min: number, max: number): [number, number] {
+  return centerSpan(
+    min,
+    max,
+    clamp(max - min, MIN_TOOLBAR_LENGTH, MAX_TOOLBAR_LENGTH),
+  );
+}
+
 function arrangePhonePortrait(area: Bounds): ControlRegions {
-  const [minX, maxX] = centerSpan(area.minX, area.maxX, MAX_TOOLBAR_LENGTH);
-  // On the narrowest phones the toolbar needs the margins for 44 pt buttons.
-  const overhang = maxX - minX < 320 ? GAP - 2 : 0;
-  const toolbar = {
-    minX: minX - overhang,
-    maxX: maxX + overhang,
-    minY: area.maxY - TOOLBAR_THICKNESS,
-    maxY: area.maxY,
-  };
+  const [minX, maxX] = getPhoneToolbarSpan(area.minX, area.maxX);
+  const toolbar = { ...area, minX, maxX, minY: area.maxY - TOOLBAR_THICKNESS };
   return stackBars({ ...area, maxY: toolbar.minY - GAP }, toolbar);
 }
 
 function arrangeTablet(area: Bounds): ControlRegions {
-  const [minY, maxY] = centerSpan(area.minY, area.maxY, MAX_RAIL_LENGTH);
+  const [minY, maxY] = centerSpan(
+    area.minY,
+    area.maxY,
+    Math.min(area.maxY - area.minY, MAX_RAIL_LENGTH),
+  );
   const toolbar = { minX: area.minX, maxX: area.minX + RAIL_WIDTH, minY, maxY };
   return stackBars({ ...area, minX: toolbar.maxX + GAP }, toolbar);
 }
 
 /** Height is scarce, so the emitter bar shares a row with the title strip. */
 function arrangePhoneLandscape(area: Bounds): ControlRegions {
-  const [minY, maxY] = centerSpan(area.minY, area.maxY, MAX_TOOLBAR_LENGTH);
+  const [minY, maxY] = getPhoneToolbarSpan(area.minY, area.maxY);
   const toolbar = { ...area, minX: area.maxX - TOOLBAR_THICKNESS, minY, maxY };
   const row = {
     ...area,
@@ -93,11 +108,11 @@ function arrangePhoneLandscape(area: Bounds): ControlRegions {
   };
   const barMinX = Math.max(
     row.maxX - EMITTER_BAR_WIDTH,
-    row.minX + HISTORY_BUTTONS_WIDTH + GAP,
+    row.minX + MIN_TITLE_STRIP_WIDTH + GAP,
   );
   return {
     toolbar,
-    titleStrip: { ...row, maxX: barMinX - GAP },
+    titleStrip: getTitleStrip({ ...row, maxX: barMinX - GAP }),
     emitterBar: { ...row, minX: barMinX },
     freeArea: { ...area, maxX: toolbar.minX, minY: row.maxY },
   };
@@ -160,4 +175,29 @@ export function getReachablePoint(
   return isCovered || isInSystemRegion
     ? clampPoint(point, expandBounds(layout.freeArea, -EDGE_BAND_WIDTH))
     : onScreen;
+}
+
+/**
+ * Returns how far the view slides up while a sheet covers `coveredHeight`,
+ * so that `subject` stays visible. `shouldCenter` also centres the field in
+ * the remaining height, as far as that keeps `subject` below the title strip.
+ */
+export function getSlideOffset(
+  { height, freeArea }: WorkspaceLayout,
+  coveredHeight: number,
+  subject: Point,
+  shouldCenter: boolean,
+): number {
+  const sheetTop = height - coveredHeight;
+  const requiredOffset =
+    subject.y + Math.min(SUBJECT_CLEARANCE, sheetTop / 2) - sheetTop;
+  const centeringOffset = Math.min(
+    (freeArea.maxY - sheetTop) / 2,
+    subject.y - SUBJECT_CLEARANCE - freeArea.minY,
+  );
+  return clamp(
+    Math.max(requiredOffset, shouldCenter ? centeringOffset : 0),
+    0,
+    coveredHeight,
+  );
 }

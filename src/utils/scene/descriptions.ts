@@ -1,4 +1,4 @@
-import { formatNumber, formatStrength } from './text';
+import { formatChargeCount, formatNumber, formatStrength } from './text';
 import type { Charge, SceneContent } from './types';
 
 /** Returns the accessible name of the charge at `index`. */
@@ -15,7 +15,7 @@ export function describeScene({ charges, display, law }: SceneContent): string {
   }
   const positiveCount = charges.filter(charge => charge.q > 0).length;
   const negativeCount = charges.length - positiveCount;
-  const total = charges.length === 1 ? '1 charge' : `${charges.length} charges`;
+  const total = formatChargeCount(charges.length);
   const layerNames = [
     display.showFieldLines && 'field lines',
     display.showEquipotentials && 'equipotentials',

@@ -1,5 +1,15 @@
 import isEqual from 'fast-deep-equal';
-import type { Scene, SceneContent } from './types';
+import {
+  createEmptyContent,
+  createScene,
+  DEFAULT_SCENE_NAME,
+} from './defaults';
+import type {
+  DisplaySettings,
+  IdentitySource,
+  Scene,
+  SceneContent,
+} from './types';
 
 /** The scene being edited, with the state that Undo and the draft restore. */
 export interface SceneDocument {
@@ -12,6 +22,14 @@ export interface SceneDocument {
 
 export function createDocument(scene: Scene): SceneDocument {
   return { scene, baseline: scene, isEmitterOpened: false };
+}
+
+export function createEmptyDocument(
+  display: DisplaySettings,
+  identity: IdentitySource,
+): SceneDocument {
+  const content = createEmptyContent(display);
+  return createDocument(createScene(DEFAULT_SCENE_NAME, content, identity));
 }
 
 /** Normalises `running`, because starting the emitter is not an edit. */

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from './limits';
+import { MAX_LABEL_LENGTH, MAX_NAME_LENGTH } from './limits';
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -6,6 +6,21 @@ export function countCodePoints(text: string): number {
 
 export function truncateText(text: string, maxCodePointCount: number): string {
   return Array.from(text).slice(0, maxCodePointCount).join('');
+}
+
+/** Converts typed text to the label that a charge stores. */
+export function normalizeLabel(text: string): string | null {
+  return truncateText(text, MAX_LABEL_LENGTH).trim() || null;
+}
+
+/** Returns why a typed, trimmed `name` is invalid, or null if it is valid. */
+export function getNameError(name: string): string | null {
+  if (name === '') {
+    return 'Give the scene a name.';
+  }
+  return countCodePoints(name) > MAX_NAME_LENGTH
+    ? `Use at most ${MAX_NAME_LENGTH} characters.`
+    : null;
 }
 
 /** Appends `suffix`, truncating `name` so that the result is a valid name. */
@@ -21,6 +36,10 @@ export function formatNumber(value: number): string {
 
 export function formatStrength(q: number): string {
   return q > 0 ? `+${formatNumber(q)}` : formatNumber(q);
+}
+
+export function formatChargeCount(count: number): string {
+  return count === 1 ? '1 charge' : `${count} charges`;
 }
 
 export function formatTimeScale(timeScale: number): string {

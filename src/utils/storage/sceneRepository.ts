@@ -18,7 +18,11 @@ const INDEX_KEY = 'scenes:index';
 const SCENE_KEY_PREFIX = 'scene:';
 
 const indexSchema = z.array(
-  z.object({ id: z.string(), name: z.string(), updatedAt: z.string() }),
+  z.object({
+    id: z.string(),
+    name: z.string(),
+    updatedAt: z.iso.datetime({ offset: true }),
+  }),
 );
 
 const storedSceneSchema = sceneSchema

@@ -1,0 +1,21 @@
+import { AppRegistry } from 'react-native';
+import { createApp } from '../../App';
+import { name as appName } from '../../app.json';
+import { browserAppState } from './services/appState';
+import { browserCapture } from './services/capture';
+import { browserFiles } from './services/files';
+import { browserShare } from './services/share';
+import { browserStorage } from './services/storage';
+
+const App = createApp({
+  storage: browserStorage,
+  share: browserShare,
+  capture: browserCapture,
+  files: browserFiles,
+  appState: browserAppState,
+});
+
+AppRegistry.registerComponent(appName, () => App);
+AppRegistry.runApplication(appName, {
+  rootTag: document.getElementById('root'),
+});

@@ -1,0 +1,74 @@
+import { StrokeCap } from '@shopify/react-native-skia';
+import type { Viewport } from '../interaction/viewport';
+import { clamp, type Point } from '../physics/geometry';
+import type { Arrowhead, Contour, LineBatch } from '../physics/layers';
+import type { PaintContext } from './paintContext';
+import { drawPolylines, drawSegments, paintInWorld } from './primitives';
+
+// Lengths are in points on a phone-sized canvas.
+const LINE_WIDTH = 1.15;
+const CONTOUR_WIDTH = 0.9;
+const ARROWHEAD_HALF_LENGTH = 2.4;
+const ARROWHEAD_HALF_WIDTH = 2.5;
+
+/** Returns the world length of one stroke unit. Larger canvases get more. */
+function getStrokeUnit({ width, height, scale }: Viewport): number {
+  return clamp(Math.min(width, height) / 600, 1, 1.3) / scale;
+}
+
+function createChevrons(arrowheads: Arrowhead[], unit: number): Point[] {
+  const halfLength = ARROWHEAD_HALF_LENGTH * unit;
+  const halfWidth = ARROWHEAD_HALF_WIDTH * unit;
+  const points: Point[] = [];
+  for (const { x, y, directionX, directionY } of arrowheads) {
+    const tip = {
+      x: x + directionX * halfLength,
+      y: y + directionY * halfLength,
+    };
+    const baseX = x - directionX * halfLength;
+    const baseY = y - directionY * halfLength;
+    points.push(
+      { x: baseX - directionY * halfWidth, y: baseY + directionX * halfWidth },
+      tip,
+      { x: baseX + directionY * halfWidth, y: baseY - directionX * halfWidth },
+      tip,
+    );
+  }
+  return points;
+}
+
+export function paintFieldLines(
+  { canvas, viewport, palette }: PaintContext,
+  { lines, arrowheads }: LineBatch,
+): void {
+  const unit = getStrokeUnit(viewport);
+  const stroke = { color: palette.fieldLine, width: LINE_WIDTH * unit };
+  paintInWorld(canvas, viewport, () => {
+    drawPolylines(canvas, lines, stroke);
+    drawSegments(canvas, createChevrons(arrowheads, unit), {
+      ...stroke,
+      cap: StrokeCap.Square,
+    });
+  });
+}
+
+export function paintContours(
+  { canvas, viewport, palette }: PaintContext,
+  contours: readonly Contour[],
+): void {
+  const width = CONTOUR_WIDTH * getStrokeUnit(viewport);
+  const groups = [
+    { sign: -1, color: palette.negativeContour },
+    { sign: 0, color: palette.zeroContour },
+    { sign: 1, color: palette.positiveContour },
+  ];
+  paintInWorld(canvas, viewport, () => {
+    for (const { sign, color } of groups) {
+      const segmentLists = contours
+        .filter(contour => Math.sign(contour.level) === sign)
+        .map(contour => contour.segments);
+      const points = ([] as Point[]).concat(...segmentLists);
+      drawSegments(canvas, points, { color, width });
+    }
+  });
+}

@@ -1,0 +1,110 @@
+import isEqual from 'fast-deep-equal';
+import type { Field } from '../physics/field';
+import type { Bounds } from '../physics/geometry';
+import {
+  isStreaming,
+  type EmitterSettings,
+} from '../physics/particles/emitter';
+import {
+  createEnvironment,
+  type Environment,
+} from '../physics/particles/motion';
+import {
+  ParticleSystem,
+  type Particle,
+} from '../physics/particles/particleSystem';
+import {
+  createReadout,
+  estimateReadoutScale,
+  type Readout,
+  type ReadoutScale,
+} from '../physics/particles/readout';
+import { TickClock } from '../physics/particles/tickClock';
+
+/** Everything that determines how particles launch and move. */
+export interface ParticleConditions {
+  field: Field;
+  emitter: EmitterSettings;
+  bounds: Bounds;
+}
+
+/** A twentieth of a second: the shortest step that visibly moves a particle. */
+const TICKS_PER_MANUAL_STEP = 6;
+
+/** Plays a particle system against the display's clock. */
+export class ParticlePlayer {
+  readonly system = new ParticleSystem();
+
+  private readonly clock = new TickClock();
+  private emitter: EmitterSettings;
+  private environment: Environment;
+  private scaleCache: {
+    particle: Particle;
+    environment: Environment;
+    scale: ReadoutScale;
+  } | null = null;
+
+  constructor({ field, emitter, bounds }: ParticleConditions) {
+    this.emitter = emitter;
+    this.environment = createEnvironment(field, emitter, bounds);
+  }
+
+  setConditions({ field, emitter, bounds }: ParticleConditions): void {
+    this.emitter = emitter;
+    const environment = createEnvironment(field, emitter, bounds);
+    if (!isEqual(field, this.environment.field)) {
+      this.system.clearPaths();
+    }
+    if (!isEqual(environment, this.environment)) {
+      this.environment = environment;
+    }
+  }
+
+  firePulse(): void {
+    this.system.firePulse(this.emitter);
+  }
+
+  advanceOneStep(): void {
+    this.advanceTicks(TICKS_PER_MANUAL_STEP);
+  }
+
+  /** Advances to the frame at `timeMs`. Returns whether anything still moves. */
+  advanceFrame(timeMs: number, isPlaying: boolean): boolean {
+    if (isPlaying) {
+      this.advanceTicks(this.clock.consumeTicks(timeMs));
+    }
+    const isMoving =
+      isPlaying && (isStreaming(this.emitter) || this.system.hasParticles());
+    if (!isMoving) {
+      this.suspendClock();
+    }
+    return isMoving;
+  }
+
+  suspendClock(): void {
+    this.clock.suspendClock();
+  }
+
+  /** `isFieldChanging` defers the rescaling, which simulates ahead. */
+  getReadout(isFieldChanging: boolean): Readout | null {
+    const { environment } = this;
+    const particle = this.system.trackedParticle;
+    if (!particle) {
+      return null;
+    }
+    if (
+      this.scaleCache?.particle !== particle ||
+      (this.scaleCache.environment !== environment && !isFieldChanging)
+    ) {
+      const scale = estimateReadoutScale(particle.state, environment);
+      this.scaleCache = { particle, environment, scale };
+    }
+    return createReadout(particle.state, environment, this.scaleCache.scale);
+  }
+
+  private advanceTicks(tickCount: number): void {
+    for (let index = 0; index < tickCount; index++) {
+      this.system.advanceTick(this.emitter, this.environment);
+    }
+  }
+}
