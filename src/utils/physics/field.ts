@@ -18,6 +18,9 @@ export const SOFTENING_SQUARED = 0.01 * 0.01;
 /** Field lines and particles terminate within this distance of a charge. */
 export const CAPTURE_RADIUS = 0.015;
 
+/** A sum of charges below this is rounding error. */
+const MIN_NET_CHARGE = 1e-12;
+
 /** Sums coincident charges and drops those that cancel. */
 export function createField(
   charges: readonly PointCharge[],
@@ -32,7 +35,10 @@ export function createField(
       merged.push({ x, y, q });
     }
   }
-  return { charges: merged.filter(charge => charge.q !== 0), law };
+  return {
+    charges: merged.filter(charge => Math.abs(charge.q) > MIN_NET_CHARGE),
+    law,
+  };
 }
 
 /** Returns the field with every sign flipped, in which E points the other way. */

@@ -19,6 +19,9 @@ export interface FieldSolver {
   isComplete(): boolean;
 }
 
+/** The time that the solver may take from each frame. */
+export const FRAME_BUDGET_MS = 16;
+
 /** The part of a frame's budget that lines cannot take from the grid layers. */
 const GRID_BUDGET_SHARE = 0.4;
 
@@ -48,14 +51,17 @@ export function createFieldSolver(getTimeMs: () => number): FieldSolver {
     const { charges, law, settings, activeChargeIndex } = request;
     const field = createField(charges, law);
     const bounds = { ...request.bounds };
-    const hasCharges = field.charges.length > 0;
+    const hasContent =
+      field.charges.length > 0 &&
+      bounds.maxX > bounds.minX &&
+      bounds.maxY > bounds.minY;
     const isGesture = activeChargeIndex !== null;
     const stillCharges = charges.filter(
       (_, index) => index !== activeChargeIndex,
     );
 
     lineSolver.setInput(
-      hasCharges && settings.showFieldLines
+      hasContent && settings.showFieldLines
         ? { field, bounds, density: settings.lineDensity }
         : null,
       isGesture,
@@ -65,10 +71,10 @@ export function createFieldSolver(getTimeMs: () => number): FieldSolver {
       bounds,
       stillField: isGesture ? createField(stillCharges, law) : null,
       levelCount:
-        hasCharges && settings.showEquipotentials
+        hasContent && settings.showEquipotentials
           ? settings.equipotentialLevels
           : null,
-      heatScale: hasCharges && settings.showHeatmap ? settings.heatScale : null,
+      heatScale: hasContent && settings.showHeatmap ? settings.heatScale : null,
     });
   }
 

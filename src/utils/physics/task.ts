@@ -22,3 +22,17 @@ export function runTask(
   }
   return true;
 }
+
+/** Calls `processRow` for each row, and yields after every `sliceRowCount` rows. */
+export function* processRows(
+  rowCount: number,
+  sliceRowCount: number,
+  processRow: (row: number) => void,
+): Task {
+  for (let row = 0; row < rowCount; row++) {
+    processRow(row);
+    if ((row + 1) % sliceRowCount === 0) {
+      yield;
+    }
+  }
+}

@@ -1,10 +1,11 @@
 import type { Point } from '../geometry';
 import type { Contour } from '../layers';
-import type { Task } from '../task';
+import { processRows, type Task } from '../task';
 import type { GridLayout } from './gridLayout';
 
 /** A saddle's mean equals the level if it is this close, relative to its corners. */
 const SADDLE_TOLERANCE = 1e-6;
+const SLICE_ROW_COUNT = 8;
 
 /**
  * Marching squares for all `levels` (ascending) in one pass. A node's band is
@@ -19,10 +20,9 @@ export function* traceContours(
   const contours = levels.map((level): Contour => ({ level, segments: [] }));
   const bandEdges = [-Infinity, ...levels, Infinity];
   const bands = new Uint8Array(layout.columnCount);
-  for (let row = 0; row < layout.rowCount; row++) {
-    marchRow(layout, values, row, bandEdges, bands, contours);
-    yield;
-  }
+  yield* processRows(layout.rowCount, SLICE_ROW_COUNT, row =>
+    marchRow(layout, values, row, bandEdges, bands, contours),
+  );
   return contours;
 }
 
@@ -90,7 +90,7 @@ function marchRow(
 }
 
 /** Adds one cell's segments. The corner values are relative to the level. */
-function marchCell(
+export function marchCell(
   segments: Point[],
   leftX: number,
   rightX: number,
@@ -104,24 +104,26 @@ function marchCell(
   const width = rightX - leftX;
   const height = bottomY - topY;
   const startLength = segments.length;
+  // On Hermes an indexed store is faster than `push`.
+  let length = startLength;
   if (topLeft < 0 !== topRight < 0) {
     const t = topLeft / (topLeft - topRight);
-    segments.push({ x: leftX + t * width, y: topY });
+    segments[length++] = { x: leftX + t * width, y: topY };
   }
   if (topRight < 0 !== bottomRight < 0) {
     const t = topRight / (topRight - bottomRight);
-    segments.push({ x: rightX, y: topY + t * height });
+    segments[length++] = { x: rightX, y: topY + t * height };
   }
   if (bottomLeft < 0 !== bottomRight < 0) {
     const t = bottomLeft / (bottomLeft - bottomRight);
-    segments.push({ x: leftX + t * width, y: bottomY });
+    segments[length++] = { x: leftX + t * width, y: bottomY };
   }
   if (topLeft < 0 !== bottomLeft < 0) {
     const t = topLeft / (topLeft - bottomLeft);
-    segments.push({ x: leftX, y: topY + t * height });
+    segments[length++] = { x: leftX, y: topY + t * height };
   }
 
-  const isSaddle = segments.length - startLength === 4;
+  const isSaddle = length - startLength === 4;
   if (isSaddle) {
     const [top, right, bottom, left] = segments.splice(startLength);
     const mean = (topLeft + topRight + bottomLeft + bottomRight) / 4;

@@ -5,7 +5,7 @@ import {
   SOFTENING_SQUARED,
 } from '../field';
 import { isSameBounds } from '../geometry';
-import type { Task } from '../task';
+import { processRows, type Task } from '../task';
 import type { GridLayout } from './gridLayout';
 
 /** Where a field is sampled, and which quantities the visible layers need. */
@@ -22,6 +22,9 @@ export interface FieldGrid extends GridOptions {
   fieldX: Float64Array;
   fieldY: Float64Array;
 }
+
+/** The number of node and charge pairs that one slice sums. */
+const SLICE_PAIR_COUNT = 3000;
 
 /**
  * Samples `field`. Fields superpose, so where `base` (a grid of the same
@@ -75,14 +78,21 @@ function isCompatible(
 }
 
 function* addField(field: Field, grid: FieldGrid): Task<FieldGrid> {
-  for (let row = 0; row < grid.layout.rowCount; row++) {
-    addFieldToRow(field, grid, row);
-    yield;
+  const { columnCount, rowCount } = grid.layout;
+  const rowPairCount = columnCount * field.charges.length;
+  if (rowPairCount > 0) {
+    const sliceRowCount = Math.ceil(SLICE_PAIR_COUNT / rowPairCount);
+    yield* processRows(rowCount, sliceRowCount, row =>
+      addFieldToRow(field, grid, row),
+    );
   }
   return grid;
 }
 
-/** The field law is inlined, since on Hermes a call costs more than a charge. */
+/**
+ * On Hermes, calls and property loads cost more than arithmetic. So the field law
+ * is inlined, and each load of a charge serves two neighbouring nodes.
+ */
 function addFieldToRow(
   { charges, law }: Field,
   grid: FieldGrid,
@@ -96,36 +106,55 @@ function addFieldToRow(
   const chargeCount = charges.length;
   const minX = bounds.minX;
   const y = bounds.minY + row * cellHeight;
-  for (let column = 0; column < columnCount; column++) {
+  for (let column = 0; column < columnCount; column += 2) {
     const x = minX + column * cellWidth;
-    let sum = 0;
-    let sumX = 0;
-    let sumY = 0;
-    for (let index = 0; index < chargeCount; index++) {
-      const charge = charges[index];
-      const dx = x - charge.x;
-      const dy = y - charge.y;
-      const softened = dx * dx + dy * dy + softening;
-      let strength = charge.q;
+    let leftPotential = 0;
+    let leftFieldX = 0;
+    let leftFieldY = 0;
+    let rightPotential = 0;
+    let rightFieldX = 0;
+    let rightFieldY = 0;
+    let index = 0;
+    do {
+      const { x: chargeX, y: chargeY, q } = charges[index];
+      const dy = y - chargeY;
+      const leftDx = x - chargeX;
+      const rightDx = leftDx + cellWidth;
+      const rowSoftened = dy * dy + softening;
+      const leftSoftened = leftDx * leftDx + rowSoftened;
+      const rightSoftened = rightDx * rightDx + rowSoftened;
+      let leftWeight = q;
+      let rightWeight = q;
       if (!isRod) {
-        strength /= sqrt(softened);
-        sum += strength;
+        leftWeight /= sqrt(leftSoftened);
+        rightWeight /= sqrt(rightSoftened);
+        leftPotential += leftWeight;
+        rightPotential += rightWeight;
       } else if (hasPotential) {
-        sum += 0.5 * strength * log(4 / softened);
+        leftPotential += 0.5 * q * log(4 / leftSoftened);
+        rightPotential += 0.5 * q * log(4 / rightSoftened);
       }
       if (hasVectors) {
-        const weight = strength / softened;
-        sumX += weight * dx;
-        sumY += weight * dy;
+        leftWeight /= leftSoftened;
+        rightWeight /= rightSoftened;
+        leftFieldX += leftWeight * leftDx;
+        leftFieldY += leftWeight * dy;
+        rightFieldX += rightWeight * rightDx;
+        rightFieldY += rightWeight * dy;
       }
-    }
-    const node = row * columnCount + column;
+    } while (++index < chargeCount);
+
+    const left = row * columnCount + column;
+    const right = left + 1;
     if (hasPotential) {
-      potential[node] += sum;
+      potential[left] += leftPotential;
+      potential[right] += rightPotential;
     }
     if (hasVectors) {
-      fieldX[node] += sumX;
-      fieldY[node] += sumY;
+      fieldX[left] += leftFieldX;
+      fieldY[left] += leftFieldY;
+      fieldX[right] += rightFieldX;
+      fieldY[right] += rightFieldY;
     }
   }
 }

@@ -10,7 +10,7 @@ export function selectPercentile(
   fraction: number,
   count: number = values.length,
 ): number {
-  const rank = Math.round(fraction * (count - 1));
+  const rank = Math.round(fraction * Math.max(0, count - 1));
   let low = 0;
   let high = values.length - 1;
   while (low < high) {

@@ -1,7 +1,6 @@
 import type { Bounds, Point } from '../geometry';
 import type { Arrowhead } from '../layers';
 
-/** A range of a segment's parameter, or of arc length along a polyline. */
 interface Interval {
   start: number;
   end: number;
@@ -10,55 +9,53 @@ interface Interval {
 /** Returns an arrowhead at the middle, by length, of each stretch inside `bounds`. */
 export function placeArrowheads(
   points: readonly Point[],
-  bounds: Bounds,
+  { minX, maxX, minY, maxY }: Bounds,
 ): Arrowhead[] {
   const sqrt = Math.sqrt;
-  const { minX, maxX, minY, maxY } = bounds;
-  const arcLengths = [0];
-  const stretches: Interval[] = [];
+  const arrowheads: Arrowhead[] = [];
   let { x: fromX, y: fromY } = points[0];
   let wasInside =
     fromX >= minX && fromX <= maxX && fromY >= minY && fromY <= maxY;
+  // The current stretch, as arc lengths from the vertex `originIndex`.
+  let originIndex = 0;
   let stretchStart = 0;
-  let arcLength = 0;
+  let stretchEnd = 0;
   for (let index = 1, count = points.length; index < count; index++) {
     const { x, y } = points[index];
     const dx = x - fromX;
     const dy = y - fromY;
-    const length = sqrt(dx * dx + dy * dy);
     const isInside = x >= minX && x <= maxX && y >= minY && y <= maxY;
-    const mayCrossEdge =
-      !(wasInside && isInside) &&
+    if (wasInside && isInside) {
+      stretchEnd += sqrt(dx * dx + dy * dy);
+    } else if (
       (x >= minX || fromX >= minX) &&
       (x <= maxX || fromX <= maxX) &&
       (y >= minY || fromY >= minY) &&
-      (y <= maxY || fromY <= maxY);
-    if (mayCrossEdge) {
+      (y <= maxY || fromY <= maxY)
+    ) {
+      const length = sqrt(dx * dx + dy * dy);
       const rangeX = clipAxis(fromX, dx, minX, maxX);
       const rangeY = clipAxis(fromY, dy, minY, maxY);
-      const entry = Math.max(rangeX.start, rangeY.start);
-      const exit = Math.min(rangeX.end, rangeY.end);
       if (!wasInside) {
-        stretchStart = arcLength + entry * length;
+        originIndex = index - 1;
+        stretchStart = length * Math.max(rangeX.start, rangeY.start);
+        stretchEnd = 0;
       }
-      if (!isInside) {
-        stretches.push({ start: stretchStart, end: arcLength + exit * length });
+      stretchEnd += length * Math.min(rangeX.end, rangeY.end, 1);
+      if (!isInside && stretchEnd > stretchStart) {
+        const middle = (stretchStart + stretchEnd) / 2;
+        arrowheads.push(createArrowhead(points, originIndex, middle));
       }
     }
-    arcLength += length;
-    arcLengths[index] = arcLength;
     fromX = x;
     fromY = y;
     wasInside = isInside;
   }
-  if (wasInside) {
-    stretches.push({ start: stretchStart, end: arcLength });
+  if (wasInside && stretchEnd > stretchStart) {
+    const middle = (stretchStart + stretchEnd) / 2;
+    arrowheads.push(createArrowhead(points, originIndex, middle));
   }
-  return stretches
-    .filter(({ start, end }) => end > start)
-    .map(({ start, end }) =>
-      createArrowhead(points, arcLengths, (start + end) / 2),
-    );
+  return arrowheads;
 }
 
 /** Returns the range of t for which `origin + t * delta` is within `min` and `max`. */
@@ -78,25 +75,31 @@ function clipAxis(
     : { start: atMax, end: atMin };
 }
 
+/** Returns the arrowhead at `arcLength` past the vertex `originIndex`. */
 function createArrowhead(
   points: readonly Point[],
-  arcLengths: readonly number[],
+  originIndex: number,
   arcLength: number,
 ): Arrowhead {
-  let index = 1;
-  while (arcLengths[index] < arcLength) {
-    index++;
+  const sqrt = Math.sqrt;
+  let { x, y } = points[originIndex];
+  let remaining = arcLength;
+  for (let index = originIndex + 1; ; index++) {
+    const { x: nextX, y: nextY } = points[index];
+    const dx = nextX - x;
+    const dy = nextY - y;
+    const length = sqrt(dx * dx + dy * dy);
+    if (remaining <= length) {
+      const t = remaining / length;
+      return {
+        x: x + t * dx,
+        y: y + t * dy,
+        directionX: dx / length,
+        directionY: dy / length,
+      };
+    }
+    remaining -= length;
+    x = nextX;
+    y = nextY;
   }
-  const from = points[index - 1];
-  const to = points[index];
-  const length = arcLengths[index] - arcLengths[index - 1];
-  const directionX = (to.x - from.x) / length;
-  const directionY = (to.y - from.y) / length;
-  const offset = arcLength - arcLengths[index - 1];
-  return {
-    x: from.x + offset * directionX,
-    y: from.y + offset * directionY,
-    directionX,
-    directionY,
-  };
 }

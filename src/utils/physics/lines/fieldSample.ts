@@ -8,13 +8,14 @@ export interface FieldSample extends Point {
   directionY: number;
   /** Rotation of the direction, in radians per unit of length along the line. */
   curvature: number;
-  /** The same rate across the line. Positive where neighbouring lines diverge. */
+  /** Change of the curvature along the line, estimated by the step that ends here. */
+  curvatureSlope: number;
+  /** Rotation per unit across the line. Positive where neighbouring lines diverge. */
   divergence: number;
   /** Softened distance to the nearest positive charge. */
   sourceDistance: number;
   /** Distance to the nearest negative charge, or Infinity if there is none. */
   sinkDistance: number;
-  sinkIndex: number;
 }
 
 export function createFieldSample(): FieldSample {
@@ -24,16 +25,17 @@ export function createFieldSample(): FieldSample {
     directionX: 0,
     directionY: 0,
     curvature: 0,
+    curvatureSlope: 0,
     divergence: 0,
     sourceDistance: Infinity,
     sinkDistance: Infinity,
-    sinkIndex: -1,
   };
 }
 
 /**
  * Writes the sample at (x, y) to `result`. One pass over the charges sums E and
  * its Jacobian, because loading a charge costs more than the extra arithmetic.
+ * The field must have a charge.
  */
 export function sampleField(
   { charges, law }: Field,
@@ -52,15 +54,24 @@ export function sampleField(
   let momentYY = 0;
   let nearestSource = Infinity;
   let nearestSink = Infinity;
-  let sinkIndex = -1;
-  for (let index = 0, count = charges.length; index < count; index++) {
-    const charge = charges[index];
-    const dx = x - charge.x;
-    const dy = y - charge.y;
+  const chargeCount = charges.length;
+  let index = 0;
+  do {
+    const { x: chargeX, y: chargeY, q } = charges[index];
+    const dx = x - chargeX;
+    const dy = y - chargeY;
     const dxSquared = dx * dx;
     const dySquared = dy * dy;
     const softened = dxSquared + dySquared + softening;
-    const weight = charge.q / (isRod ? softened : softened * sqrt(softened));
+    // Hermes copies every sum at a branch that follows it, so this comes first.
+    if (q > 0) {
+      if (softened < nearestSource) {
+        nearestSource = softened;
+      }
+    } else if (softened < nearestSink) {
+      nearestSink = softened;
+    }
+    const weight = q / (isRod ? softened : softened * sqrt(softened));
     const momentWeight = weight / softened;
     fieldX += weight * dx;
     fieldY += weight * dy;
@@ -68,15 +79,7 @@ export function sampleField(
     momentXX += momentWeight * dxSquared;
     momentXY += momentWeight * dx * dy;
     momentYY += momentWeight * dySquared;
-    if (weight > 0) {
-      if (softened < nearestSource) {
-        nearestSource = softened;
-      }
-    } else if (softened < nearestSink) {
-      nearestSink = softened;
-      sinkIndex = index;
-    }
-  }
+  } while (++index < chargeCount);
 
   const magnitude = sqrt(fieldX * fieldX + fieldY * fieldY);
   const scale = magnitude > 0 ? 1 / magnitude : 0;
@@ -97,5 +100,4 @@ export function sampleField(
   result.divergence = gradientY * unitX - gradientX * unitY;
   result.sourceDistance = sqrt(nearestSource);
   result.sinkDistance = sqrt(nearestSink - softening);
-  result.sinkIndex = sinkIndex;
 }

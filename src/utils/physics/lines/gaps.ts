@@ -33,6 +33,7 @@ export function* fillGaps(
   const candidates = openGaps.length > 0 ? openGaps : gaps;
   for (let count = 0; count < missingCount; count++) {
     findSparsestGap(candidates).assignedCount++;
+    yield;
   }
   const angles: number[] = [];
   for (const { startAngle, width, assignedCount } of candidates) {

@@ -6,9 +6,14 @@ import { placeArrowheads } from './arrowheads';
 import { fillGaps } from './gaps';
 import { createLineStore, type FieldLine } from './lineStore';
 import { findCircleEntry } from './polyline';
-import { createSeedRings, getSeedAngle, SEED_RADIUS } from './seeds';
+import {
+  createSeedRings,
+  getSeedAngle,
+  SEED_RADIUS,
+  type SeedRing,
+} from './seeds';
 import { MAX_STRIDE } from './strideController';
-import { type Trace, traceLine } from './traceLine';
+import { reachesSink, traceLine } from './traceLine';
 
 export interface LineInput {
   field: Field;
@@ -34,19 +39,19 @@ export function createLineSet(
   const negatedField = negateField(field);
   const rings = createSeedRings(field, density);
   const positiveRings = rings.filter(ring => ring.charge.q > 0);
+  const negativeRings = rings.filter(ring => ring.charge.q < 0);
   const hasPositives = positiveRings.length > 0;
   const arrivalAngles = rings.map((): number[] => []);
   const store = createLineStore(rings.length);
-  let traceCount = 0;
-
-  function traceFrom(charge: PointCharge, angle: number): Trace {
-    traceCount++;
-    const seed = getPolarPoint(charge, angle, SEED_RADIUS);
-    return traceLine(charge.q > 0 ? field : negatedField, bounds, seed);
-  }
+  let lineCount = 0;
 
   function createLine(charge: PointCharge, angle: number): FieldLine {
-    const { points, sinkIndex } = traceFrom(charge, angle);
+    const { points, sinkIndex } = traceLine(
+      charge.q > 0 ? field : negatedField,
+      bounds,
+      getPolarPoint(charge, angle, SEED_RADIUS),
+    );
+    lineCount++;
     if (charge.q < 0) {
       points.reverse();
     } else if (sinkIndex !== null) {
@@ -58,7 +63,7 @@ export function createLineSet(
   }
 
   function* traceSeeds(firstIndex: number, indexStep: number): Task {
-    for (const ring of hasPositives ? positiveRings : rings) {
+    for (const ring of hasPositives ? positiveRings : negativeRings) {
       for (let index = firstIndex; index < ring.seedCount; index += indexStep) {
         store.addLine(createLine(ring.charge, getSeedAngle(ring, index)));
         yield;
@@ -92,7 +97,11 @@ export function createLineSet(
     return yield* fillGaps(
       arrivals,
       missingCount,
-      angle => traceFrom(ring.charge, angle).sinkIndex === null,
+      angle =>
+        !reachesSink(
+          negatedField,
+          getPolarPoint(ring.charge, angle, SEED_RADIUS),
+        ),
     );
   }
 
@@ -126,11 +135,14 @@ export function createLineSet(
   }
 
   function getSubsetProgress(): number {
-    const expectedTraceCount = rings.reduce(
-      (sum, ring) => sum + Math.ceil(ring.seedCount / stride),
-      0,
+    // Most lines join a positive charge to a negative one and count for both.
+    return (
+      lineCount /
+      Math.max(
+        countSeeds(positiveRings, stride),
+        countSeeds(negativeRings, stride),
+      )
     );
-    return traceCount / expectedTraceCount;
   }
 
   return {
@@ -139,4 +151,11 @@ export function createLineSet(
     getSubsetProgress,
     collectBatches: store.collectBatches,
   };
+}
+
+function countSeeds(rings: readonly SeedRing[], stride: number): number {
+  return rings.reduce(
+    (sum, ring) => sum + Math.ceil(ring.seedCount / stride),
+    0,
+  );
 }

@@ -1,17 +1,21 @@
 import type { Point } from '../geometry';
 import type { FieldSample } from './fieldSample';
 
-/** Largest gap between a visible segment and its curve: 0.2 pt at 1000 pt a unit. */
-const FLATNESS = 2e-4;
+const { ceil, max, sqrt } = Math;
+
+/** Largest gap between a visible segment and its curve: 0.25 pt at 1000 pt a unit. */
+const FLATNESS = 2.5e-4;
 /** Largest angle between visible segments, in radians. */
 const MAX_SEGMENT_TURN = 0.17;
+/** Curvature is unbounded at a null point, where steps are shorter than this. */
+const MIN_DIVIDED_LENGTH = 0.001;
 /** Extra gap allowed for each unit of distance outside the view. */
-const FLATNESS_PER_CLEARANCE = 0.01;
+const FLATNESS_PER_CLEARANCE = 0.02;
 
 /**
  * Appends the cubic Hermite curve from `start` (exclusive) to `end` in as few
- * segments as look smooth. The curve has the arc length `length` and stays at
- * least `clearance` outside the view.
+ * segments as look smooth. `length` is its chord, and `clearance` is positive
+ * only if the curve stays that far outside the view.
  */
 export function appendCurve(
   points: Point[],
@@ -20,32 +24,37 @@ export function appendCurve(
   length: number,
   clearance: number,
 ): void {
-  const { abs, ceil, max, sqrt } = Math;
-  const turn = length * max(abs(start.curvature), abs(end.curvature));
-  const flatness = FLATNESS + FLATNESS_PER_CLEARANCE * clearance;
-  const segmentCount = ceil(
-    max(
-      sqrt((turn * length) / (8 * flatness)),
-      clearance > 0 ? 0 : turn / MAX_SEGMENT_TURN,
-    ),
-  );
-  if (segmentCount > 1) {
-    const { x, y } = start;
-    const linearX = length * start.directionX;
-    const linearY = length * start.directionY;
-    const cubicX = linearX + length * end.directionX - 2 * (end.x - x);
-    const cubicY = linearY + length * end.directionY - 2 * (end.y - y);
+  const { curvature: startCurvature } = start;
+  const { curvature: endCurvature } = end;
+  const turn =
+    length * max(startCurvature, -startCurvature, endCurvature, -endCurvature);
+  const sagitta = (turn * length) / 8;
+  const requiredCount =
+    clearance > 0
+      ? sqrt(sagitta / (FLATNESS + FLATNESS_PER_CLEARANCE * clearance))
+      : max(sqrt(sagitta / FLATNESS), turn / MAX_SEGMENT_TURN);
+  let pointCount = points.length;
+  if (requiredCount > 1 && length > MIN_DIVIDED_LENGTH) {
+    const segmentCount = ceil(requiredCount);
+    const { x, y, directionX: startX, directionY: startY } = start;
+    const { directionX: endX, directionY: endY } = end;
+    // With tangents of this length, the cubic fits a circular arc.
+    const tangent = (length * (9 - startX * endX - startY * endY)) / 8;
+    const linearX = tangent * startX;
+    const linearY = tangent * startY;
+    const cubicX = linearX + tangent * endX - 2 * (end.x - x);
+    const cubicY = linearY + tangent * endY - 2 * (end.y - y);
     const quadraticX = end.x - x - linearX - cubicX;
     const quadraticY = end.y - y - linearY - cubicY;
     for (let index = 1; index < segmentCount; index++) {
       const t = index / segmentCount;
-      points.push({
+      points[pointCount++] = {
         x: x + t * (linearX + t * (quadraticX + t * cubicX)),
         y: y + t * (linearY + t * (quadraticY + t * cubicY)),
-      });
+      };
     }
   }
-  points.push({ x: end.x, y: end.y });
+  points[pointCount] = { x: end.x, y: end.y };
 }
 
 export interface CircleEntry extends Point {
@@ -77,7 +86,7 @@ export function findCircleEntry(
     const dy = points[index].y - y;
     const approach = -(offsetX * dx + offsetY * dy);
     const discriminant = approach * approach - (dx * dx + dy * dy) * excess;
-    const t = excess / (approach + Math.sqrt(Math.max(0, discriminant)));
+    const t = excess / (approach + sqrt(max(0, discriminant)));
     return { x: x + t * dx, y: y + t * dy, index };
   }
   return null;

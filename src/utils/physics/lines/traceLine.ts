@@ -1,87 +1,156 @@
 import { CAPTURE_RADIUS, type Field } from '../field';
 import type { Bounds, Point } from '../geometry';
-import { createFieldSample, sampleField } from './fieldSample';
+import {
+  createFieldSample,
+  type FieldSample,
+  sampleField,
+} from './fieldSample';
 import { takeStep } from './lineStep';
 import { appendCurve, findCircleEntry } from './polyline';
+import {
+  adaptStepLength,
+  DRAWING_PRECISION,
+  FIRST_STEP_LENGTH,
+  getAllowedError,
+  limitStepLength,
+  MIN_STEP_LENGTH,
+  type Precision,
+  PROBING_PRECISION,
+} from './stepLength';
+
+const { exp, max, min, sqrt } = Math;
 
 export interface Trace {
   points: Point[];
   /** Index of the negative charge that ends the line, or null. */
   sinkIndex: number | null;
+  /** Estimate of the largest distance from the true line within the bounds. */
+  visibleError: number;
 }
 
-const WORLD_CENTER = 0.5;
+const ESCAPE_CENTER = 0.5;
 const ESCAPE_RADIUS = 50;
-const MAX_STEP_COUNT = 2000;
-const FIRST_STEP = 0.006;
-const MIN_STEP = 0.0005;
-/** How far a step may reach into a capture circle, so that none is skipped. */
-const CAPTURE_OVERSHOOT = 0.002;
+/** How far a step may reach past the escape radius. */
+const ESCAPE_OVERSHOOT = 4;
 /** Just inside the capture circle, so that rounding cannot leave an end outside. */
-const END_RADIUS = CAPTURE_RADIUS - 0.0001;
-const MAX_STEP_TURN = 0.5;
-const MAX_STEP_GROWTH = 3;
-const MIN_STEP_GROWTH = 0.3;
-/** Error allowed in a step, as a fraction of the distance to the nearest charge. */
-const RELATIVE_TOLERANCE = 1e-4;
+const END_RADIUS = CAPTURE_RADIUS - 1e-5;
+const MAX_STEP_COUNT = 2000;
+
+/** The estimate usually overstates the error, which leaves room for flattening. */
+const MAX_VISIBLE_ERROR = 0.0009;
+const RETRY_VISIBLE_ERROR = 0.0003;
+const MIN_TOLERANCE = 5e-7;
+
+const EMPTY_BOUNDS: Bounds = {
+  minX: Infinity,
+  maxX: -Infinity,
+  minY: Infinity,
+  maxY: -Infinity,
+};
 
 /**
  * Follows E from `seed` to a negative charge, a null point or the escape radius.
  * To trace against E, pass the negated field.
  */
 export function traceLine(field: Field, bounds: Bounds, seed: Point): Trace {
-  const { abs, hypot, max, min, sqrt } = Math;
-  const { minX, maxX, minY, maxY } = bounds;
+  const trace = integrateLine(field, bounds, seed, DRAWING_PRECISION);
+  if (trace.visibleError <= MAX_VISIBLE_ERROR) {
+    return trace;
+  }
+  // A few lines fan out enough to magnify their early errors. Tracing those
+  // twice is cheaper than a tight tolerance for all.
+  const tolerance = max(
+    MIN_TOLERANCE,
+    (DRAWING_PRECISION.tolerance * RETRY_VISIBLE_ERROR) / trace.visibleError,
+  );
+  return integrateLine(field, bounds, seed, {
+    ...DRAWING_PRECISION,
+    tolerance,
+  });
+}
+
+/** Reports whether the line from `seed` ends on a negative charge. */
+export function reachesSink(field: Field, seed: Point): boolean {
+  const trace = integrateLine(field, EMPTY_BOUNDS, seed, PROBING_PRECISION);
+  return trace.sinkIndex !== null;
+}
+
+function integrateLine(
+  field: Field,
+  { minX, maxX, minY, maxY }: Bounds,
+  seed: Point,
+  precision: Precision,
+): Trace {
   const points = [seed];
   let start = createFieldSample();
   let end = createFieldSample();
   let startOutside = 0;
-  let proposedLength = FIRST_STEP;
+  let totalError = 0;
+  let visibleError = 0;
+  let proposedLength = FIRST_STEP_LENGTH;
   sampleField(field, seed.x, seed.y, start);
 
   for (let stepCount = 0; stepCount < MAX_STEP_COUNT; stepCount++) {
-    const { sourceDistance, sinkDistance } = start;
-    const length = max(
-      MIN_STEP,
-      min(
-        proposedLength,
-        sourceDistance,
-        sinkDistance - CAPTURE_RADIUS + CAPTURE_OVERSHOOT,
-        MAX_STEP_TURN / abs(start.curvature),
-      ),
-    );
+    const length = limitStepLength(proposedLength, start, precision);
     const error = takeStep(field, start, length, end);
-    const tolerance = RELATIVE_TOLERANCE * min(sourceDistance, sinkDistance);
-    const growth = 0.85 * sqrt(sqrt(tolerance / error));
-    proposedLength =
-      length * min(MAX_STEP_GROWTH, max(MIN_STEP_GROWTH, growth));
-    if (error > tolerance && length > MIN_STEP) {
-      continue;
-    }
-    if (error === Infinity) {
-      break;
+    const errorRatio = error / getAllowedError(start, precision);
+    proposedLength = adaptStepLength(length, errorRatio);
+    if (errorRatio > 1) {
+      if (length > MIN_STEP_LENGTH) {
+        continue;
+      }
+      const isAtNullPoint = error === Infinity;
+      if (isAtNullPoint) {
+        break;
+      }
     }
 
     const { x, y } = end;
     const endOutside = max(minX - x, x - maxX, minY - y, y - maxY);
-    const clearance = max(0, (startOutside + endOutside - length) / 2);
+    const clearance = (startOutside + endOutside - length) / 2;
     appendCurve(points, start, end, length, clearance);
-    if (end.sinkDistance < END_RADIUS) {
-      trimEnd(points, field.charges[end.sinkIndex]);
-      return { points, sinkIndex: end.sinkIndex };
+    // An error grows and shrinks with the gap between neighbouring lines.
+    const spread = (length * (start.divergence + end.divergence)) / 2;
+    totalError = totalError * exp(spread) + error;
+    if (totalError > visibleError && clearance <= 0) {
+      visibleError = totalError;
     }
-    if (
-      endOutside > 0 &&
-      hypot(x - WORLD_CENTER, y - WORLD_CENTER) > ESCAPE_RADIUS
-    ) {
-      break;
+
+    if (end.sinkDistance < END_RADIUS) {
+      const sinkIndex = findNearestSink(field, end);
+      trimEnd(points, field.charges[sinkIndex]);
+      return { points, sinkIndex, visibleError };
+    }
+    if (endOutside > 0) {
+      const dx = x - ESCAPE_CENTER;
+      const dy = y - ESCAPE_CENTER;
+      const remaining = ESCAPE_RADIUS - sqrt(dx * dx + dy * dy);
+      if (remaining < 0) {
+        break;
+      }
+      proposedLength = min(proposedLength, remaining + ESCAPE_OVERSHOOT);
     }
     const reusable = start;
     start = end;
     end = reusable;
     startOutside = endOutside;
   }
-  return { points, sinkIndex: null };
+  return { points, sinkIndex: null, visibleError };
+}
+
+function findNearestSink({ charges }: Field, point: Point): number {
+  let nearestIndex = 0;
+  let nearestSquared = Infinity;
+  for (let index = 0; index < charges.length; index++) {
+    const { x, y, q } = charges[index];
+    const dx = point.x - x;
+    const dy = point.y - y;
+    if (q < 0 && dx * dx + dy * dy < nearestSquared) {
+      nearestIndex = index;
+      nearestSquared = dx * dx + dy * dy;
+    }
+  }
+  return nearestIndex;
 }
 
 function trimEnd(points: Point[], sink: Point): void {
