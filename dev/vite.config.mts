@@ -17,7 +17,7 @@ function transformWorklets(): Plugin {
     enforce: 'pre',
     transform: {
       filter: {
-        id: { include: /\.[jt]sx?$/, exclude: /\/\.vite\// },
+        id: { include: /\.[jt]sx?$/, exclude: /\/(\.vite|react-dom)\// },
         code: /worklet|react-native-reanimated|react-native-gesture-handler/,
       },
       async handler(code, filename) {

@@ -2,9 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   useEffect,
   useLayoutEffect,
+  useMemo,
   useState,
   useSyncExternalStore,
 } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useAppTheme } from '../../component/theme/theme';
 import {
@@ -19,7 +21,10 @@ import type { CanvasInput, CanvasStatus } from '../../utils/frame/canvasState';
 import { FrameLoop } from '../../utils/frame/frameLoop';
 import type { WorkspaceLayout } from '../../utils/interaction/workspaceLayout';
 
-type ScreenInput = Pick<CanvasInput, 'layout' | 'palette' | 'isVisible'>;
+type ScreenInput = Pick<
+  CanvasInput,
+  'layout' | 'palette' | 'pixelRatio' | 'isVisible'
+>;
 
 function selectCanvasInput(
   state: RootState,
@@ -45,16 +50,18 @@ export function useFrameLoop(layout: WorkspaceLayout): FrameLoop {
   const { palette } = useAppTheme();
   const [isAppActive, setIsAppActive] = useState(true);
   const isVisible = useIsFocused() && isAppActive;
+  const { scale: pixelRatio } = useWindowDimensions();
+  const screenInput = useMemo(
+    () => ({ layout, palette, pixelRatio, isVisible }),
+    [layout, palette, pixelRatio, isVisible],
+  );
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
   const [frameLoop] = useState(
     () =>
-      new FrameLoop(
-        selectCanvasInput(store.getState(), { layout, palette, isVisible }),
-        {
-          onGesture: result => store.dispatch(applyGesture(result)),
-          onError: error => setFailure({ error }),
-        },
-      ),
+      new FrameLoop(selectCanvasInput(store.getState(), screenInput), {
+        onGesture: result => store.dispatch(applyGesture(result)),
+        onError: error => setFailure({ error }),
+      }),
   );
 
   useEffect(() => store.dispatch(subscribeToActivity(setIsAppActive)), [store]);
@@ -62,11 +69,7 @@ export function useFrameLoop(layout: WorkspaceLayout): FrameLoop {
   useLayoutEffect(() => {
     let previousInput: CanvasInput | null = null;
     function updateInput(): void {
-      const input = selectCanvasInput(store.getState(), {
-        layout,
-        palette,
-        isVisible,
-      });
+      const input = selectCanvasInput(store.getState(), screenInput);
       if (!shallowEqual(input, previousInput)) {
         previousInput = input;
         frameLoop.setInput(input);
@@ -74,7 +77,7 @@ export function useFrameLoop(layout: WorkspaceLayout): FrameLoop {
     }
     updateInput();
     return store.subscribe(updateInput);
-  }, [store, frameLoop, layout, palette, isVisible]);
+  }, [store, frameLoop, screenInput]);
 
   // Error boundaries catch only errors that are thrown during a render.
   if (failure) {

@@ -5,7 +5,6 @@ import { clampPoint, expandBounds, type Point } from '../physics/geometry';
 import { paintTooltip } from './labels';
 import type { AnnotationContext, PaintContext } from './paintContext';
 import {
-  addAlpha,
   createSignGlyph,
   drawSegments,
   getFillPaint,
@@ -44,8 +43,8 @@ export function paintSelectionRing(
 ): void {
   const { x, y } = convertToScreen(viewport, charge);
   const radius = getChargeRadius(viewport, charge.q) + SELECTION_GAP;
-  const halo = getFillPaint(addAlpha(palette.background, 0.8));
-  canvas.drawCircle(x, y, radius + 3, halo);
+  const halo = getStrokePaint({ color: palette.background, width: 5 });
+  canvas.drawCircle(x, y, radius, halo);
   canvas.drawCircle(
     x,
     y,

@@ -3,7 +3,8 @@ import type { Viewport } from '../interaction/viewport';
 import { clamp, type Point } from '../physics/geometry';
 import type { Arrowhead, Contour, LineBatch } from '../physics/layers';
 import type { PaintContext } from './paintContext';
-import { drawPolylines, drawSegments, paintInWorld } from './primitives';
+import { paintPolylines } from './polylines';
+import { drawSegments, paintInWorld } from './primitives';
 
 // Lengths are in points on a phone-sized canvas.
 const LINE_WIDTH = 1.15;
@@ -38,17 +39,17 @@ function createChevrons(arrowheads: Arrowhead[], unit: number): Point[] {
 }
 
 export function paintFieldLines(
-  { canvas, viewport, palette }: PaintContext,
+  context: PaintContext,
   { lines, arrowheads }: LineBatch,
 ): void {
+  const { canvas, viewport, palette } = context;
+  const color = palette.fieldLine;
   const unit = getStrokeUnit(viewport);
-  const stroke = { color: palette.fieldLine, width: LINE_WIDTH * unit };
+  const width = LINE_WIDTH * unit;
+  paintPolylines(context, lines, { color, width: width * viewport.scale });
   paintInWorld(canvas, viewport, () => {
-    drawPolylines(canvas, lines, stroke);
-    drawSegments(canvas, createChevrons(arrowheads, unit), {
-      ...stroke,
-      cap: StrokeCap.Square,
-    });
+    const chevrons = createChevrons(arrowheads, unit);
+    drawSegments(canvas, chevrons, { color, width, cap: StrokeCap.Square });
   });
 }
 

@@ -1,105 +1,80 @@
-import type { DragPreview } from '../interaction/drag';
+import type { EmitterSettings } from '../physics/particles/emitter';
 import type { ParticleSystem } from '../physics/particles/particleSystem';
 import type { Readout } from '../physics/particles/readout';
-import type { SceneContent } from '../scene/types';
-import {
-  paintCharges,
-  paintPendingRemoval,
-  paintSelectionRing,
-} from './charges';
+import type { Charge } from '../scene/types';
+import { paintPendingRemoval, paintSelectionRing } from './charges';
 import { paintEmitterHandle, paintEmitterMarker } from './emitter';
-import { paintLabels } from './labels';
 import { LEGEND_HEIGHT, paintHeatLegend, paintRodCaption } from './legends';
 import type { AnnotationContext } from './paintContext';
 import { paintCaptureFlashes, paintParticles, paintPaths } from './particles';
 import { ENERGY_CARD_HEIGHT, paintEnergyBars, paintVectors } from './readout';
 import { paintTrails } from './trails';
 
-/** The objects of a scene. They change with edits and drags, not with time. */
-export interface SceneObjects {
-  scene: SceneContent;
-  preview: DragPreview;
-  selectedChargeId: string | null;
+/** Everything that can change while the field stays the same. */
+export interface OverlayContent {
+  emitter: EmitterSettings;
   showEmitterMarker: boolean;
   showEmitterHandle: boolean;
+  isAiming: boolean;
+  selectedCharge: Charge | null;
+  pendingRemovals: readonly Charge[];
+  showHeatLegend: boolean;
+  showRodCaption: boolean;
+  /** Null while there is no particle or trail. */
+  particleSystem: ParticleSystem | null;
+  keepPaths: boolean;
+  readout: Readout | null;
 }
 
 const CARD_MARGIN = 8;
 
-/** Lists the painters of the legends in the bottom left corner, lowest first. */
-function listLegends({
-  charges,
-  display,
-  law,
-}: SceneContent): (typeof paintHeatLegend)[] {
-  return [
-    ...(display.showHeatmap && charges.length > 0 ? [paintHeatLegend] : []),
-    ...(law === 'rod' ? [paintRodCaption] : []),
-  ];
-}
-
-export function paintSceneObjects(
-  context: AnnotationContext,
-  objects: SceneObjects,
-): void {
-  const { scene, preview, selectedChargeId } = objects;
-  listLegends(scene).forEach((paintLegend, index) => {
-    paintLegend(context, {
-      x: context.freeArea.minX + CARD_MARGIN,
-      y: context.freeArea.maxY - (index + 1) * (LEGEND_HEIGHT + CARD_MARGIN),
-    });
-  });
-  if (objects.showEmitterHandle) {
-    paintEmitterHandle(context, preview.emitter, preview.isAiming);
+/** Stacks the cards upward from the bottom left corner. */
+function paintCards(context: AnnotationContext, content: OverlayContent): void {
+  const x = context.freeArea.minX + CARD_MARGIN;
+  let y = context.freeArea.maxY;
+  if (content.showHeatLegend) {
+    y -= LEGEND_HEIGHT + CARD_MARGIN;
+    paintHeatLegend(context, { x, y });
   }
-  const selected = preview.charges.find(({ id }) => id === selectedChargeId);
-  if (selected) {
-    paintSelectionRing(context, selected);
+  if (content.showRodCaption) {
+    y -= LEGEND_HEIGHT + CARD_MARGIN;
+    paintRodCaption(context, { x, y });
   }
-  paintCharges(context, preview.charges);
-  if (objects.showEmitterMarker) {
-    paintEmitterMarker(context, preview.emitter);
-  }
-  if (scene.display.showLabels) {
-    paintLabels(context, preview.charges);
-  }
-  for (const charge of preview.pendingRemovals) {
-    paintPendingRemoval(context, charge);
+  if (content.readout) {
+    y -= ENERGY_CARD_HEIGHT + CARD_MARGIN;
+    paintEnergyBars(context, content.readout, { x, y });
   }
 }
 
-/** Draws what particles leave behind. It goes beneath the scene objects. */
-export function paintParticleTraces(
+export function paintOverlay(
   context: AnnotationContext,
-  { particles, fadingParticles }: ParticleSystem,
-  keepPaths: boolean,
+  content: OverlayContent,
 ): void {
-  if (keepPaths) {
+  const particles = content.particleSystem?.particles ?? [];
+  const fadingParticles = content.particleSystem?.fadingParticles ?? [];
+  if (content.keepPaths) {
     paintPaths(
       context,
       particles.flatMap(({ path, state }) => (path ? [[...path, state]] : [])),
     );
   }
   paintTrails(context, [...fadingParticles, ...particles]);
-}
-
-/** Draws the particles and their readout. They go above the scene objects. */
-export function paintParticleBodies(
-  context: AnnotationContext,
-  { particles, fadingParticles }: ParticleSystem,
-  readout: Readout | null,
-  scene: SceneContent,
-): void {
+  if (content.showEmitterHandle) {
+    paintEmitterHandle(context, content.emitter, content.isAiming);
+  }
+  if (content.showEmitterMarker) {
+    paintEmitterMarker(context, content.emitter);
+  }
+  if (content.selectedCharge) {
+    paintSelectionRing(context, content.selectedCharge);
+  }
   paintCaptureFlashes(context, fadingParticles);
   paintParticles(context, particles);
-  if (readout) {
-    const { minX, maxY } = context.freeArea;
-    const legendsHeight =
-      listLegends(scene).length * (LEGEND_HEIGHT + CARD_MARGIN);
-    paintVectors(context, readout);
-    paintEnergyBars(context, readout, {
-      x: minX + CARD_MARGIN,
-      y: maxY - legendsHeight - ENERGY_CARD_HEIGHT - CARD_MARGIN,
-    });
+  if (content.readout) {
+    paintVectors(context, content.readout);
+  }
+  paintCards(context, content);
+  for (const charge of content.pendingRemovals) {
+    paintPendingRemoval(context, charge);
   }
 }

@@ -9,6 +9,8 @@ export interface PaintContext {
   canvas: SkCanvas;
   viewport: Viewport;
   palette: Palette;
+  /** Device pixels per point. */
+  pixelRatio: number;
 }
 
 /** Adds what painters of text and handles need. */

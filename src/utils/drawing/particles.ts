@@ -5,14 +5,13 @@ import {
   type Particle,
 } from '../physics/particles/particleSystem';
 import type { PaintContext } from './paintContext';
+import { paintPolylines } from './polylines';
 import {
   addAlpha,
   createSignGlyph,
   drawDiscs,
-  drawPolylines,
   drawSegments,
   getStrokePaint,
-  paintInWorld,
 } from './primitives';
 
 const PATH_WIDTH = 2;
@@ -60,14 +59,9 @@ export function paintCaptureFlashes(
 }
 
 export function paintPaths(
-  { canvas, viewport, palette }: PaintContext,
+  context: PaintContext,
   paths: readonly Point[][],
 ): void {
-  if (paths.length === 0) {
-    return;
-  }
-  const width = PATH_WIDTH / viewport.scale;
-  paintInWorld(canvas, viewport, () => {
-    drawPolylines(canvas, paths, { color: palette.amberStroke, width });
-  });
+  const color = context.palette.amberStroke;
+  paintPolylines(context, paths, { color, width: PATH_WIDTH });
 }

@@ -89,21 +89,6 @@ export function drawSegments(
   }
 }
 
-/** Strokes all of `polylines` in one Skia call. */
-export function drawPolylines(
-  canvas: SkCanvas,
-  polylines: readonly Point[][],
-  stroke: Stroke,
-): void {
-  const points: Point[] = [];
-  for (const polyline of polylines) {
-    for (let index = 1; index < polyline.length; index++) {
-      points.push(polyline[index - 1], polyline[index]);
-    }
-  }
-  drawSegments(canvas, points, stroke);
-}
-
 /** Fills a disc at each of `centers`, in one Skia call. */
 export function drawDiscs(
   canvas: SkCanvas,

@@ -52,10 +52,11 @@ export function renderThumbnail(
   );
   const layers = solveThumbnail(scene, viewport.bounds);
   const canvas = surface.getCanvas();
-  const context = { canvas, viewport, palette };
+  const pixelRatio = PIXEL_SIZE / LOGICAL_SIZE;
+  const context = { canvas, viewport, palette, pixelRatio };
 
   canvas.clear(Skia.Color(palette.background));
-  canvas.scale(PIXEL_SIZE / LOGICAL_SIZE, PIXEL_SIZE / LOGICAL_SIZE);
+  canvas.scale(pixelRatio, pixelRatio);
   if (layers.heat) {
     paintHeatmap(context, layers.heat);
   }

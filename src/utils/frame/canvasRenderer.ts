@@ -1,19 +1,15 @@
-import type { SkPicture } from '@shopify/react-native-skia';
+import { Skia, type SkPicture } from '@shopify/react-native-skia';
+import { paintCharges } from '../drawing/charges';
 import { paintContours, paintFieldLines } from '../drawing/curves';
 import { paintHeatmap } from '../drawing/heatmap';
-import {
-  paintParticleBodies,
-  paintParticleTraces,
-  paintSceneObjects,
-  type SceneObjects,
-} from '../drawing/overlay';
+import { paintLabels } from '../drawing/labels';
+import { paintOverlay, type OverlayContent } from '../drawing/overlay';
 import type { AnnotationContext } from '../drawing/paintContext';
 import { paintPaths } from '../drawing/particles';
-import { getFillPaint, recordPicture } from '../drawing/primitives';
+import { recordPicture } from '../drawing/primitives';
 import type { Point } from '../physics/geometry';
 import type { FieldLayers } from '../physics/layers';
-import type { ParticleSystem } from '../physics/particles/particleSystem';
-import type { Readout } from '../physics/particles/readout';
+import type { Charge } from '../scene/types';
 import { PictureCache } from './pictureCache';
 
 /** The two stacked canvases. Each takes ownership of the pictures it gets. */
@@ -22,101 +18,134 @@ export interface CanvasOutput {
   showOverlay: (picture: SkPicture) => void;
 }
 
-export type CanvasStyle = Omit<AnnotationContext, 'canvas'>;
-
-export interface FieldContent {
-  layers: FieldLayers;
-  paths: readonly Point[][] | null;
-}
-
 export interface FrameContent {
-  style: CanvasStyle;
-  field: FieldContent;
-  objects: SceneObjects;
-  particleSystem: ParticleSystem;
-  readout: Readout | null;
+  style: Omit<AnnotationContext, 'canvas'>;
+  layers: FieldLayers;
+  areLayersComplete: boolean;
+  /** What the field canvas shows above the layers. */
+  objects: {
+    charges: readonly Charge[];
+    showLabels: boolean;
+    paths: readonly Point[][] | null;
+  };
+  overlay: OverlayContent;
 }
 
-/** Returns `previous` if it has the same members as `next`. */
-function reuseIfEqual<Value extends object>(
+function hasChanged<Value extends object>(
   previous: Value | undefined,
   next: Value,
-): Value {
+): boolean {
   const keys = Object.keys(next) as (keyof Value)[];
-  return previous && keys.every(key => previous[key] === next[key])
-    ? previous
-    : next;
+  return !previous || keys.some(key => previous[key] !== next[key]);
 }
 
-/** Records frames, and repaints only the parts whose input changed. */
+function countLines({ lineBatches }: FieldLayers): number {
+  return lineBatches.reduce((count, batch) => count + batch.lines.length, 0);
+}
+
+/**
+ * Each update rasterises every line again. While lines are being added, only
+ * a doubling is shown, which bounds the total work to twice the final frame.
+ */
+function shouldShowLayers(
+  shown: FieldLayers,
+  { layers, areLayersComplete }: FrameContent,
+): boolean {
+  const hasOnlyGainedLines =
+    layers.heat === shown.heat &&
+    layers.contours === shown.contours &&
+    layers.lineBatches[0] === shown.lineBatches[0];
+  if (hasOnlyGainedLines && !areLayersComplete) {
+    return countLines(layers) > 2 * countLines(shown);
+  }
+  return layers !== shown;
+}
+
+/** Records frames. A drag updates only the field, and particles only the overlay. */
 export class CanvasRenderer {
-  private readonly fieldCache = new PictureCache();
-  private readonly overlayCache = new PictureCache();
+  private readonly cache = new PictureCache();
   private previousFrame: FrameContent | undefined;
+  private shownLayers: FieldLayers = {
+    lineBatches: [],
+    contours: [],
+    heat: null,
+  };
 
   constructor(private readonly output: CanvasOutput) {}
 
-  renderFrame(content: FrameContent): void {
+  renderFrame(frame: FrameContent): void {
     const previous = this.previousFrame;
-    const frame = {
-      ...content,
-      style: reuseIfEqual(previous?.style, content.style),
-      field: reuseIfEqual(previous?.field, content.field),
-      objects: reuseIfEqual(previous?.objects, content.objects),
-    };
-    if (frame.style !== previous?.style) {
+    this.previousFrame = frame;
+    const hasStyleChanged = hasChanged(previous?.style, frame.style);
+    if (hasStyleChanged) {
       this.releasePictures();
     }
-    if (frame.style !== previous?.style || frame.field !== previous.field) {
-      this.output.showField(this.recordField(frame));
+    // Recording happens every frame, so that its cost is spread like the solver's.
+    const layerPictures = this.recordLayers(frame);
+    if (
+      hasStyleChanged ||
+      hasChanged(previous?.objects, frame.objects) ||
+      shouldShowLayers(this.shownLayers, frame)
+    ) {
+      this.shownLayers = frame.layers;
+      this.output.showField(this.recordField(frame, layerPictures));
     }
-    this.output.showOverlay(this.recordOverlay(frame));
-    this.previousFrame = frame;
+    const { style, overlay } = frame;
+    if (
+      hasStyleChanged ||
+      overlay.particleSystem ||
+      hasChanged(previous?.overlay, overlay)
+    ) {
+      this.output.showOverlay(
+        recordPicture(canvas => paintOverlay({ ...style, canvas }, overlay)),
+      );
+    }
   }
 
   releasePictures(): void {
-    this.fieldCache.evictAll();
-    this.overlayCache.evictAll();
+    this.cache.evictAll();
   }
 
-  private recordField({ style, field }: FrameContent): SkPicture {
-    const { heat, contours, lineBatches } = field.layers;
-    const { paths } = field;
-    const cache = this.fieldCache;
-    return recordPicture(target => {
-      target.drawPaint(getFillPaint(style.palette.background));
-      if (heat) {
-        cache.drawPicture(target, heat, canvas =>
-          paintHeatmap({ ...style, canvas }, heat),
+  /** Returns the pictures beneath the charges, back to front. */
+  private recordLayers({
+    style,
+    layers,
+    objects: { paths },
+  }: FrameContent): SkPicture[] {
+    const { heat, contours, lineBatches } = layers;
+    const pictures: SkPicture[] = [];
+    const addPicture = <Source extends object>(
+      source: Source | null,
+      paint: (context: AnnotationContext, source: Source) => void,
+    ): void => {
+      if (source) {
+        pictures.push(
+          this.cache.getPicture(source, canvas =>
+            paint({ ...style, canvas }, source),
+          ),
         );
       }
-      cache.drawPicture(target, contours, canvas =>
-        paintContours({ ...style, canvas }, contours),
-      );
-      for (const batch of lineBatches) {
-        cache.drawPicture(target, batch, canvas =>
-          paintFieldLines({ ...style, canvas }, batch),
-        );
-      }
-      if (paths) {
-        cache.drawPicture(target, paths, canvas =>
-          paintPaths({ ...style, canvas }, paths),
-        );
-      }
-      cache.evictUnused();
-    });
+    };
+    addPicture(heat, paintHeatmap);
+    addPicture(contours, paintContours);
+    lineBatches.forEach(batch => addPicture(batch, paintFieldLines));
+    addPicture(paths, paintPaths);
+    this.cache.evictUnused();
+    return pictures;
   }
 
-  private recordOverlay(frame: FrameContent): SkPicture {
-    const { style, objects, particleSystem, readout } = frame;
-    return recordPicture(target => {
-      const context = { ...style, canvas: target };
-      paintParticleTraces(context, particleSystem, frame.field.paths !== null);
-      this.overlayCache.drawPicture(target, objects, canvas =>
-        paintSceneObjects({ ...style, canvas }, objects),
-      );
-      this.overlayCache.evictUnused();
-      paintParticleBodies(context, particleSystem, readout, objects.scene);
+  private recordField(
+    { style, objects }: FrameContent,
+    layerPictures: SkPicture[],
+  ): SkPicture {
+    return recordPicture(canvas => {
+      const context = { ...style, canvas };
+      canvas.clear(Skia.Color(style.palette.background));
+      layerPictures.forEach(picture => canvas.drawPicture(picture));
+      paintCharges(context, objects.charges);
+      if (objects.showLabels) {
+        paintLabels(context, objects.charges);
+      }
     });
   }
 }

@@ -19,6 +19,7 @@ export interface CanvasInput {
   isVisible: boolean;
   layout: WorkspaceLayout;
   palette: Palette;
+  pixelRatio: number;
 }
 
 /** What the frame loop tells the controls. */

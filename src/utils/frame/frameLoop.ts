@@ -12,6 +12,7 @@ import { createFieldSolver } from '../physics/fieldSolver';
 import type { Unsubscribe } from '../platform/services';
 import { CanvasRenderer, type CanvasOutput } from './canvasRenderer';
 import type { CanvasInput, CanvasStatus } from './canvasState';
+import { createOverlayContent } from './overlayContent';
 import { ParticlePlayer } from './particlePlayer';
 
 export interface FrameLoopCallbacks {
@@ -218,30 +219,23 @@ export class FrameLoop {
       !input.isPaused && !isCapturing,
     );
     const layers = this.solver.solveFrame(SOLVER_BUDGET_MS);
-    const hasEmitted =
-      player.system.hasParticles() || this.getStatus().hasKeptPaths;
-    const isFieldChanging = preview.draggedChargeId !== null || input.isSliding;
 
     canvas.renderer.renderFrame({
       style: {
         viewport: this.viewport,
         palette: input.palette,
+        pixelRatio: input.pixelRatio,
         textShaper: canvas.textShaper,
         freeArea: input.layout.freeArea,
       },
-      field: {
-        layers,
+      layers,
+      areLayersComplete: this.solver.isComplete(),
+      objects: {
+        charges: preview.charges,
+        showLabels: input.scene.display.showLabels,
         paths: input.keepPaths ? player.system.finishedPaths : null,
       },
-      objects: {
-        scene: input.scene,
-        preview,
-        selectedChargeId: isCapturing ? null : input.selectedChargeId,
-        showEmitterMarker: isCapturing ? hasEmitted : input.isEmitterVisible,
-        showEmitterHandle: !isCapturing && input.isEmitterVisible,
-      },
-      particleSystem: player.system,
-      readout: input.showVectors ? player.getReadout(isFieldChanging) : null,
+      overlay: createOverlayContent(input, preview, player, isCapturing),
     });
     this.statusListeners.forEach(listener => listener());
     if (isMoving || !this.solver.isComplete()) {

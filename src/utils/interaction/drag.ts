@@ -40,6 +40,8 @@ export interface DragPreview {
 }
 
 const TAP_SLOP = 6;
+/** A shared instance, because the renderer compares by reference. */
+const NO_CHARGES: readonly Charge[] = [];
 
 export function startDrag(target: DragTarget | null, pointer: Point): Drag {
   const hasMoved = target?.kind === 'newCharge';
@@ -81,7 +83,7 @@ export function previewDrags(
   const preview: DragPreview = {
     charges: context.scene.charges,
     emitter: context.scene.emitter,
-    pendingRemovals: [],
+    pendingRemovals: NO_CHARGES,
     draggedChargeId: null,
     isAiming: false,
   };

@@ -1,0 +1,82 @@
+import type { Bounds, Point } from '../physics/geometry';
+import type { PaintContext } from './paintContext';
+import type { Stroke } from './primitives';
+import {
+  appendSeparator,
+  drawStripMesh,
+  getStripHalfWidth,
+  LEFT_COORDINATES,
+  MAX_OPACITY_INDEX,
+  RIGHT_COORDINATES,
+  type StripMesh,
+} from './stripMesh';
+
+/** Appends the points from `firstIndex` to `lastIndex` as one stroke. */
+function appendStroke(
+  mesh: StripMesh,
+  points: Point[],
+  firstIndex: number,
+  lastIndex: number,
+  halfWidth: number,
+): void {
+  if (lastIndex <= firstIndex) {
+    return;
+  }
+  const { positions, textureCoordinates } = mesh;
+  const left = LEFT_COORDINATES[MAX_OPACITY_INDEX];
+  const right = RIGHT_COORDINATES[MAX_OPACITY_INDEX];
+  const sqrt = Math.sqrt;
+  appendSeparator(mesh, points[firstIndex]);
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const { x, y } = points[index];
+    const previous = points[index > firstIndex ? index - 1 : index];
+    const next = points[index < lastIndex ? index + 1 : index];
+    const dx = next.x - previous.x;
+    const dy = next.y - previous.y;
+    const factor = halfWidth / (sqrt(dx * dx + dy * dy) || 1);
+    positions.push(
+      { x: x - dy * factor, y: y + dx * factor },
+      { x: x + dy * factor, y: y - dx * factor },
+    );
+    textureCoordinates.push(left, right);
+  }
+  appendSeparator(mesh, points[lastIndex]);
+}
+
+/** Omits segments outside `bounds`, since each vertex costs a native read. */
+function appendVisibleStrokes(
+  mesh: StripMesh,
+  points: Point[],
+  { minX, maxX, minY, maxY }: Bounds,
+  halfWidth: number,
+): void {
+  let firstIndex = 0;
+  for (let index = 1; index < points.length; index++) {
+    const start = points[index - 1];
+    const { x, y } = points[index];
+    const isOutside =
+      (x < minX && start.x < minX) ||
+      (x > maxX && start.x > maxX) ||
+      (y < minY && start.y < minY) ||
+      (y > maxY && start.y > maxY);
+    if (isOutside) {
+      appendStroke(mesh, points, firstIndex, index - 1, halfWidth);
+      firstIndex = index;
+    }
+  }
+  appendStroke(mesh, points, firstIndex, points.length - 1, halfWidth);
+}
+
+/** Strokes smooth world-unit `polylines` with a width in screen points. */
+export function paintPolylines(
+  context: PaintContext,
+  polylines: readonly Point[][],
+  stroke: Stroke,
+): void {
+  const mesh: StripMesh = { positions: [], textureCoordinates: [] };
+  const halfWidth = getStripHalfWidth(context, stroke.width);
+  for (const points of polylines) {
+    appendVisibleStrokes(mesh, points, context.viewport.bounds, halfWidth);
+  }
+  drawStripMesh(context, mesh, stroke);
+}
