@@ -22,8 +22,12 @@ export interface FieldSolver {
 /** The time that the solver may take from each frame. */
 export const FRAME_BUDGET_MS = 16;
 
-/** The part of a frame's budget that lines cannot take from the grid layers. */
-const GRID_BUDGET_SHARE = 0.4;
+/**
+ * The part of a frame's budget that lines cannot take from the grid layers. It is
+ * small at first, since contours that lag by a frame show less than missing lines.
+ */
+const GRID_SHARE_WITH_ALL_LINES = 0.12;
+const GRID_SHARE_WITH_THINNED_LINES = 0.4;
 
 export function createFieldSolver(getTimeMs: () => number): FieldSolver {
   const lineSolver = createLineSolver(getTimeMs);
@@ -80,7 +84,10 @@ export function createFieldSolver(getTimeMs: () => number): FieldSolver {
 
   function solveFrame(budgetMs: number): FieldLayers {
     const startMs = getTimeMs();
-    gridSolver.advance(startMs + budgetMs * GRID_BUDGET_SHARE);
+    const gridShare = lineSolver.isThinned()
+      ? GRID_SHARE_WITH_THINNED_LINES
+      : GRID_SHARE_WITH_ALL_LINES;
+    gridSolver.advance(startMs + budgetMs * gridShare);
     lineSolver.advance(startMs + budgetMs);
     gridSolver.advance(startMs + budgetMs);
 

@@ -1,5 +1,5 @@
 /**
- * Resumable work. A task yields after each slice, of well under a millisecond,
+ * Resumable work. A task yields after each slice, typically under a millisecond,
  * so that its runner can stop at a deadline.
  */
 export type Task<Result = void> = Generator<void, Result, void>;

@@ -9,6 +9,7 @@ import {
 } from './support/inspection';
 import {
   changeSettings,
+  createCharge,
   createDragFrames,
   createLattice,
   createPair,
@@ -158,4 +159,15 @@ describe('on a device that needs several frames for the grid', () => {
       expect(versionCount).toBeLessThan(20);
     },
   );
+
+  test('a drag of two charges at once still updates the contours', () => {
+    const requests = createDragFrames(request, 40).map((frame, index) => ({
+      ...frame,
+      charges: [frame.charges[0], createCharge(-2, 0.65, 0.5 + 0.002 * index)],
+    }));
+    const frames = createFrameDriver(2).runFrames(requests);
+    expect(new Set(frames.map(layers => layers.contours)).size).toBeGreaterThan(
+      5,
+    );
+  });
 });

@@ -31,7 +31,7 @@ export function* traceContours(
  * previous row on entry, and those of `row` on return.
  */
 function marchRow(
-  { bounds, columnCount, cellWidth, cellHeight }: GridLayout,
+  layout: GridLayout,
   values: Float64Array,
   row: number,
   bandEdges: readonly number[],
@@ -39,54 +39,76 @@ function marchRow(
   contours: readonly Contour[],
 ): void {
   const { max, min } = Math;
-  const bottomY = bounds.minY + row * cellHeight;
-  const topY = bounds.minY + (row - 1) * cellHeight;
+  const { bounds, columnCount, cellWidth, cellHeight } = layout;
+  const { minX, minY } = bounds;
+  const bottomY = minY + row * cellHeight;
+  const topY = minY + (row - 1) * cellHeight;
   const rowStart = row * columnCount;
   let band = 0;
-  let lowerEdge = bandEdges[0];
-  let upperEdge = bandEdges[1];
   let topBand = 0;
   for (let column = 0; column < columnCount; column++) {
     const node = rowStart + column;
     const value = values[node];
     const leftBand = band;
     const topLeftBand = topBand;
-    while (value >= upperEdge) {
-      lowerEdge = upperEdge;
-      upperEdge = bandEdges[++band + 1];
+    while (value >= bandEdges[band + 1]) {
+      band++;
     }
-    while (value < lowerEdge) {
-      upperEdge = lowerEdge;
-      lowerEdge = bandEdges[--band];
+    while (value < bandEdges[band]) {
+      band--;
     }
     topBand = bands[column];
-    if (band === topBand && band === leftBand && band === topLeftBand) {
-      continue;
-    }
     bands[column] = band;
-    if (row === 0 || column === 0) {
-      continue;
+
+    if (row > 0 && column > 0) {
+      const firstIndex = min(band, leftBand, topBand, topLeftBand);
+      const endIndex = max(band, leftBand, topBand, topLeftBand);
+      for (let index = firstIndex; index < endIndex; index++) {
+        const { level, segments } = contours[index];
+        marchCell(
+          segments,
+          minX + (column - 1) * cellWidth,
+          minX + column * cellWidth,
+          topY,
+          bottomY,
+          values[node - columnCount - 1] - level,
+          values[node - columnCount] - level,
+          values[node - 1] - level,
+          value - level,
+        );
+      }
     }
 
-    const leftX = bounds.minX + (column - 1) * cellWidth;
-    const rightX = bounds.minX + column * cellWidth;
-    const firstIndex = min(band, leftBand, topBand, topLeftBand);
-    const endIndex = max(band, leftBand, topBand, topLeftBand);
-    for (let index = firstIndex; index < endIndex; index++) {
-      const { level, segments } = contours[index];
-      marchCell(
-        segments,
-        leftX,
-        rightX,
-        topY,
-        bottomY,
-        values[node - columnCount - 1] - level,
-        values[node - columnCount] - level,
-        values[node - 1] - level,
-        value - level,
-      );
+    if (band === topBand) {
+      column = findRunEnd(values, rowStart, column, bandEdges, bands);
     }
   }
+}
+
+/**
+ * Returns the last column up to which this row and the previous one stay in the
+ * band of `column`. Most cells lie in such runs, which a tight loop skips.
+ */
+function findRunEnd(
+  values: Float64Array,
+  rowStart: number,
+  column: number,
+  bandEdges: readonly number[],
+  bands: Uint8Array,
+): number {
+  const band = bands[column];
+  const lowerEdge = bandEdges[band];
+  const upperEdge = bandEdges[band + 1];
+  let next = column + 1;
+  // Past the last column, `bands[next]` is undefined.
+  while (bands[next] === band) {
+    const value = values[rowStart + next];
+    if (value < lowerEdge || value >= upperEdge) {
+      break;
+    }
+    next++;
+  }
+  return next - 1;
 }
 
 /** Adds one cell's segments. The corner values are relative to the level. */

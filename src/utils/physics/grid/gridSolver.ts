@@ -158,7 +158,7 @@ function isCurrent(
 }
 
 /**
- * Within one gesture a running job finishes for its older position. Restarting it
+ * During a gesture a running job finishes for its older position. Restarting it
  * on every move would starve these layers on a device that needs several frames.
  */
 function canContinue(running: GridInput, next: GridInput): boolean {
@@ -168,11 +168,10 @@ function canContinue(running: GridInput, next: GridInput): boolean {
   ) {
     return false;
   }
-  if (running.stillField && next.stillField) {
-    return isSameField(running.stillField, next.stillField);
-  }
+  const isGesture = running.stillField !== null && next.stillField !== null;
   return (
-    isSameBounds(running.bounds, next.bounds) &&
-    isSameField(running.field, next.field)
+    isGesture ||
+    (isSameBounds(running.bounds, next.bounds) &&
+      isSameField(running.field, next.field))
   );
 }

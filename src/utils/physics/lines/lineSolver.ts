@@ -11,6 +11,7 @@ export interface LineSolver {
   setInput(input: LineInput | null, isGesture: boolean): void;
   advance(deadlineMs: number): void;
   getBatches(): readonly LineBatch[];
+  isThinned(): boolean;
   isComplete(): boolean;
 }
 
@@ -107,6 +108,7 @@ export function createLineSolver(getTimeMs: Clock): LineSolver {
     setInput,
     advance,
     getBatches: () => batches,
+    isThinned: () => strideController.getStride() > 1,
     isComplete: () => isFinished,
   };
 }

@@ -13,7 +13,7 @@ export interface Precision {
 }
 
 export const DRAWING_PRECISION: Precision = {
-  tolerance: 2e-4,
+  tolerance: 2.3e-4,
   maxBend: 0.36,
   maxConvergence: 0.45,
 };
@@ -25,13 +25,15 @@ export const PROBING_PRECISION: Precision = {
   maxConvergence: 0.7,
 };
 
-export const FIRST_STEP_LENGTH = 0.01;
+export const FIRST_STEP_LENGTH = 0.009;
 export const MIN_STEP_LENGTH = 0.0005;
 
 /** How far a step may reach into a capture circle. */
 const CAPTURE_OVERSHOOT = 0.003;
+/** Steps that cover more of the way to a negative charge are mostly rejected. */
+const MAX_SINK_APPROACH = 0.47;
 const TOLERANCE_DISTANCE_OFFSET = 0.06;
-const SAFETY_FACTOR = 0.92;
+const SAFETY_FACTOR = 0.9;
 const MIN_GROWTH = 0.3;
 const MAX_GROWTH = 3;
 
@@ -61,6 +63,7 @@ export function limitStepLength(
   const length = min(
     proposedLength,
     sourceDistance,
+    sinkDistance * MAX_SINK_APPROACH,
     sinkDistance - CAPTURE_RADIUS + CAPTURE_OVERSHOOT,
     maxBend / abs(curvature),
     divergence < 0 ? maxConvergence / -divergence : proposedLength,

@@ -1,10 +1,6 @@
 import { CAPTURE_RADIUS, type Field } from '../field';
 import type { Bounds, Point } from '../geometry';
-import {
-  createFieldSample,
-  type FieldSample,
-  sampleField,
-} from './fieldSample';
+import { createFieldSample, sampleField } from './fieldSample';
 import { takeStep } from './lineStep';
 import { appendCurve, findCircleEntry } from './polyline';
 import {
@@ -37,7 +33,7 @@ const END_RADIUS = CAPTURE_RADIUS - 1e-5;
 const MAX_STEP_COUNT = 2000;
 
 /** The estimate usually overstates the error, which leaves room for flattening. */
-const MAX_VISIBLE_ERROR = 0.0009;
+const MAX_VISIBLE_ERROR = 0.0008;
 const RETRY_VISIBLE_ERROR = 0.0003;
 const MIN_TOLERANCE = 5e-7;
 
