@@ -7,6 +7,17 @@ import { browserFiles } from './services/files';
 import { browserShare } from './services/share';
 import { browserStorage } from './services/storage';
 
+// Chromium treats a quick drag as a fling and then swallows the next tap.
+document.addEventListener(
+  'touchmove',
+  event => {
+    if ((event.target as Element).closest('[style*="touch-action: none"]')) {
+      event.preventDefault();
+    }
+  },
+  { passive: false },
+);
+
 const App = createApp({
   storage: browserStorage,
   share: browserShare,

@@ -77,6 +77,11 @@ export class AppDriver {
     await this.tapElement(this.getButton(name));
   }
 
+  /** Taps a list row, whose accessible name continues after `title`. */
+  async tapRow(title: string): Promise<void> {
+    await this.tapElement(this.page.getByRole('button', { name: `${title},` }));
+  }
+
   async tapControl(
     role: 'switch' | 'radio' | 'tab' | 'menuitem',
     name: string,
@@ -156,13 +161,13 @@ export class AppDriver {
 
   async loadPreset(name: string): Promise<void> {
     await this.runCommand('Presets');
-    await this.tapButton(name);
+    await this.tapRow(name);
   }
 
   async startDemonstration(name: string): Promise<void> {
     await this.tapButton('Emitter');
     await this.tapControl('tab', 'Demonstrations');
-    await this.tapButton(name);
+    await this.tapRow(name);
   }
 
   async goBack(): Promise<void> {
@@ -192,14 +197,16 @@ export class AppDriver {
   }
 
   /** Imports `scene`, as typed in a file, and opens it in the workspace. */
-  async openScene(scene: { name: string }): Promise<void> {
+  async openScene<FileScene extends { name: string }>(
+    scene: FileScene,
+  ): Promise<void> {
     await this.runCommand('Scenes');
     await this.pickFile(
       JSON.stringify({ format: 'efield-scene', version: 1, scene }),
     );
     await this.page.getByText('Import this scene?').waitFor();
     await this.tapButton('Import');
-    await this.tapButton(`Open ${scene.name}`);
+    await this.tapRow(`Open ${scene.name}`);
     await this.page.getByRole('heading', { name: scene.name }).waitFor();
   }
 

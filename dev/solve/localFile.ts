@@ -7,7 +7,9 @@ export function openLocalFile(path: string): IncomingFile {
     async readText(maxByteCount) {
       // `end` is inclusive, so an oversized file yields one extra byte.
       const bytes = await buffer(createReadStream(path, { end: maxByteCount }));
-      return bytes.length > maxByteCount ? null : bytes.toString('utf8');
+      return bytes.length > maxByteCount
+        ? null
+        : new TextDecoder('utf-8', { fatal: true }).decode(bytes);
     },
   };
 }

@@ -6,7 +6,11 @@ import type {
 function wrapFile(file: File): IncomingFile {
   return {
     readText: async maxByteCount =>
-      file.size > maxByteCount ? null : file.text(),
+      file.size > maxByteCount
+        ? null
+        : new TextDecoder('utf-8', { fatal: true }).decode(
+            await file.arrayBuffer(),
+          ),
   };
 }
 

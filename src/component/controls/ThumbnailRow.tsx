@@ -16,7 +16,7 @@ interface ThumbnailRowProps {
   description: string;
   /** A base64 PNG, or null while there is none. */
   thumbnail: string | null;
-  /** The accessible name. Defaults to `title`. */
+  /** The start of the accessible name. Defaults to `title`. */
   label?: string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -37,8 +37,7 @@ export function ThumbnailRow({
   };
   return (
     <Touchable
-      aria-label={label}
-      accessibilityHint={description}
+      aria-label={`${label}, ${description}`}
       onPress={() => onPress()}
       style={[styles.row, style]}
     >

@@ -88,7 +88,7 @@ export function EmitterBar({
           actions={speedActions}
           renderAnchor={openMenu => (
             <ToolButton
-              label={`Playback speed, ${formatTimeScale(timeScale)}`}
+              label={`${formatTimeScale(timeScale)} Playback speed`}
               caption="Playback"
               onPress={openMenu}
               style={styles.speedButton}

@@ -12,10 +12,8 @@ import { SlidingView } from '../../component/canvas/SlidingView';
 import { TouchSurface } from '../../component/canvas/TouchSurface';
 import { selectIsEmitterVisible } from '../../redux/editor/selectors';
 import { useAppSelector } from '../../redux/hooks';
-import {
-  computeWorkspaceLayout,
-  getSlideOffset,
-} from '../../utils/interaction/workspaceLayout';
+import { getSlideOffset } from '../../utils/interaction/screenRegions';
+import { computeWorkspaceLayout } from '../../utils/interaction/workspaceLayout';
 import { useFrameLoop } from './useFrameLoop';
 import { useImageSharing } from './useImageSharing';
 import { usePanelSubject } from './usePanelSubject';

@@ -42,9 +42,11 @@ function createStripPaint(color: string, pixelWidth: number): SkPaint {
   const [red, green, blue] = Skia.Color(color);
   const rowCount = pixelWidth + 2;
   const bytes = new Uint8ClampedArray(CHANNEL_COUNT * TEXTURE_WIDTH * rowCount);
-  for (let row = 1; row <= pixelWidth; row++) {
+  for (let row = 0; row < rowCount; row++) {
+    // Transparent rows keep the colour, or filtering would darken the edges.
+    const coverage = row === 0 || row === rowCount - 1 ? 0 : 1;
     for (let column = 0; column < TEXTURE_WIDTH; column++) {
-      const pixel = [red, green, blue, column / MAX_OPACITY_INDEX];
+      const pixel = [red, green, blue, (coverage * column) / MAX_OPACITY_INDEX];
       bytes.set(
         pixel.map(channel => 255 * channel),
         CHANNEL_COUNT * (row * TEXTURE_WIDTH + column),

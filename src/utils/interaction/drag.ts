@@ -10,7 +10,7 @@ import type { Charge } from '../scene/types';
 import { getDraggedAim } from './emitterHandle';
 import type { DragTarget, InteractionContext } from './hitTest';
 import { convertToScreen, convertToWorld, OBJECT_MARGIN } from './viewport';
-import { getReachablePoint, isInRemovalZone } from './workspaceLayout';
+import { getReachablePoint, isInRemovalZone } from './screenRegions';
 
 /** One pointer from press to release. Points are in screen coordinates. */
 export interface Drag {

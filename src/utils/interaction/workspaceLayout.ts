@@ -1,12 +1,5 @@
-import {
-  clamp,
-  clampPoint,
-  containsPoint,
-  expandBounds,
-  type Bounds,
-  type Point,
-} from '../physics/geometry';
-import { getScreenBounds, type Size } from './viewport';
+import { clamp, expandBounds, type Bounds } from '../physics/geometry';
+import type { Size } from './viewport';
 
 export type FormFactor = 'phonePortrait' | 'phoneLandscape' | 'tablet';
 
@@ -43,8 +36,6 @@ const MAX_RAIL_LENGTH = 720;
 const EMITTER_BAR_WIDTH = 330;
 const MIN_TITLE_STRIP_WIDTH = 170;
 const MAX_TITLE_STRIP_WIDTH = 430;
-const EDGE_BAND_WIDTH = 16;
-const SUBJECT_CLEARANCE = 48;
 
 function centerSpan(
   min: number,
@@ -144,60 +135,4 @@ export function computeWorkspaceLayout(
     maxY: height - Math.max(insets.bottom, GAP),
   };
   return { width, height, formFactor, ...ARRANGEMENTS[formFactor](area) };
-}
-
-/** True where a dragged charge counts as having left the canvas. */
-export function isInRemovalZone(
-  layout: WorkspaceLayout,
-  point: Point,
-): boolean {
-  const interior = expandBounds(getScreenBounds(layout), -EDGE_BAND_WIDTH);
-  return (
-    !containsPoint(interior, point) || containsPoint(layout.toolbar, point)
-  );
-}
-
-/** Returns `point`, moved if necessary to where a finger can grab it. */
-export function getReachablePoint(
-  layout: WorkspaceLayout,
-  point: Point,
-): Point {
-  const interior = expandBounds(getScreenBounds(layout), -EDGE_BAND_WIDTH);
-  const onScreen = clampPoint(point, interior);
-  const isCovered = [layout.titleStrip, layout.toolbar, layout.emitterBar].some(
-    control => containsPoint(control, onScreen),
-  );
-  // System gestures own the regions beyond the controls and beside a notch.
-  const isInSystemRegion =
-    onScreen.y < layout.titleStrip.minY ||
-    onScreen.x < layout.freeArea.minX ||
-    onScreen.x > layout.freeArea.maxX;
-  return isCovered || isInSystemRegion
-    ? clampPoint(point, expandBounds(layout.freeArea, -EDGE_BAND_WIDTH))
-    : onScreen;
-}
-
-/**
- * Returns how far the view slides up while a sheet covers `coveredHeight`,
- * so that `subject` stays visible. `shouldCenter` also centres the field in
- * the remaining height, as far as that keeps `subject` below the title strip.
- */
-export function getSlideOffset(
-  { height, freeArea }: WorkspaceLayout,
-  coveredHeight: number,
-  subject: Point,
-  shouldCenter: boolean,
-): number {
-  const sheetTop = height - coveredHeight;
-  const requiredOffset =
-    subject.y + Math.min(SUBJECT_CLEARANCE, sheetTop / 2) - sheetTop;
-  const centeringOffset = Math.min(
-    (freeArea.maxY - sheetTop) / 2,
-    subject.y - SUBJECT_CLEARANCE - freeArea.minY,
-  );
-  return clamp(
-    Math.max(requiredOffset, shouldCenter ? centeringOffset : 0),
-    0,
-    coveredHeight,
-  );
 }

@@ -52,7 +52,7 @@ export function parseJson<Value>(
   try {
     json = JSON.parse(trimmedText);
   } catch (error) {
-    const cause = `It is not valid UTF-8 JSON (${(error as Error).message}).`;
+    const cause = `It is not valid JSON (${(error as Error).message}).`;
     return { isValid: false, cause };
   }
   const result = schema.safeParse(json, { reportInput: true, jitless: true });

@@ -21,7 +21,7 @@ const sceneFileSchema = z.object(
     format: createEnumSchema([FILE_FORMAT]),
     version: z.literal(
       FILE_VERSION,
-      `must be ${FILE_VERSION} for this release of Fieldloom`,
+      `must be the number ${FILE_VERSION} for this release of Fieldloom`,
     ),
     scene: sceneSchema,
   },
@@ -51,7 +51,10 @@ export async function readSceneFile(
   try {
     text = await file.readText(MAX_FILE_BYTE_COUNT);
   } catch {
-    return { isValid: false, cause: 'It could not be opened as a text file.' };
+    return {
+      isValid: false,
+      cause: 'It could not be opened, or is not UTF-8 text.',
+    };
   }
   if (text === null) {
     return { isValid: false, cause: 'It is larger than the limit of 1 MB.' };

@@ -56,7 +56,12 @@ const positionSchema = createRangeSchema(POSITION_RANGE);
 
 // An import replaces ids and dates, so an unusable one counts as missing.
 const idSchema = z.string().min(1).optional().catch(undefined);
-const dateSchema = z.iso.datetime({ offset: true }).optional().catch(undefined);
+const dateSchema = z
+  .string()
+  .pipe(z.coerce.date())
+  .transform(date => date.toISOString())
+  .optional()
+  .catch(undefined);
 
 const chargeSchema = z.object(
   {
