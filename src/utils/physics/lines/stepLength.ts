@@ -1,7 +1,7 @@
 import { CAPTURE_RADIUS } from '../field';
 import type { FieldSample } from './fieldSample';
 
-const { abs, min, sqrt } = Math;
+const { abs, max, min, sqrt } = Math;
 
 export interface Precision {
   /** Error allowed in a step, per unit of distance from a positive charge. */
@@ -33,9 +33,23 @@ const CAPTURE_OVERSHOOT = 0.003;
 /** Steps that cover more of the way to a negative charge are mostly rejected. */
 const MAX_SINK_APPROACH = 0.47;
 const TOLERANCE_DISTANCE_OFFSET = 0.06;
+const MIN_TOLERANCE = 2e-7;
 const SAFETY_FACTOR = 0.9;
 const MIN_GROWTH = 0.3;
 const MAX_GROWTH = 3;
+
+/** Multiplies the tolerance by `factor`, if that is below 1. */
+export function tightenPrecision(
+  precision: Precision,
+  factor: number,
+): Precision {
+  return factor < 1
+    ? {
+        ...precision,
+        tolerance: max(MIN_TOLERANCE, precision.tolerance * factor),
+      }
+    : precision;
+}
 
 /** Lines fan out from positive charges, so an error near one counts most. */
 export function getAllowedError(

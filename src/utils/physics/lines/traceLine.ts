@@ -12,6 +12,7 @@ import {
   MIN_STEP_LENGTH,
   type Precision,
   PROBING_PRECISION,
+  tightenPrecision,
 } from './stepLength';
 
 const { exp, max, min, sqrt } = Math;
@@ -34,8 +35,9 @@ const MAX_STEP_COUNT = 2000;
 
 /** The estimate usually overstates the error, which leaves room for flattening. */
 const MAX_VISIBLE_ERROR = 0.0008;
-const RETRY_VISIBLE_ERROR = 0.0003;
-const MIN_TOLERANCE = 5e-7;
+const RETRY_VISIBLE_ERROR = 0.0002;
+/** In a view longer than this, lines fan out further and need a tighter tolerance. */
+const MAX_ORDINARY_VIEW_LENGTH = 3;
 
 const EMPTY_BOUNDS: Bounds = {
   minX: Infinity,
@@ -49,20 +51,24 @@ const EMPTY_BOUNDS: Bounds = {
  * To trace against E, pass the negated field.
  */
 export function traceLine(field: Field, bounds: Bounds, seed: Point): Trace {
-  const trace = integrateLine(field, bounds, seed, DRAWING_PRECISION);
+  const viewLength = max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  const precision = tightenPrecision(
+    DRAWING_PRECISION,
+    (MAX_ORDINARY_VIEW_LENGTH / viewLength) ** 2,
+  );
+  const trace = integrateLine(field, bounds, seed, precision);
   if (trace.visibleError <= MAX_VISIBLE_ERROR) {
     return trace;
   }
   // A few lines fan out enough to magnify their early errors. Tracing those
   // twice is cheaper than a tight tolerance for all.
-  const tolerance = max(
-    MIN_TOLERANCE,
-    (DRAWING_PRECISION.tolerance * RETRY_VISIBLE_ERROR) / trace.visibleError,
+  const factor = RETRY_VISIBLE_ERROR / trace.visibleError;
+  return integrateLine(
+    field,
+    bounds,
+    seed,
+    tightenPrecision(precision, factor),
   );
-  return integrateLine(field, bounds, seed, {
-    ...DRAWING_PRECISION,
-    tolerance,
-  });
 }
 
 /** Reports whether the line from `seed` ends on a negative charge. */
