@@ -27,6 +27,12 @@ function flattenPoints(points: Point[]): number[] {
   return points.flatMap(({ x, y }) => [x, y]);
 }
 
+function flattenSegments(points: Point[]): number[] {
+  return points
+    .slice(1)
+    .flatMap((end, index) => flattenPoints([points[index], end]));
+}
+
 function solveFlight(
   { charges, law, emitter }: Scene,
   bounds: Bounds,
@@ -73,9 +79,9 @@ export function solveScene(
     scene,
     bounds,
     lines: layers.lineBatches.flatMap(batch => batch.lines.map(flattenPoints)),
-    contours: layers.contours.map(({ level, segments }) => ({
+    contours: layers.contours.map(({ level, polylines }) => ({
       level,
-      segments: flattenPoints(segments),
+      segments: polylines.flatMap(flattenSegments),
     })),
     heat: {
       cols: heat.columnCount,

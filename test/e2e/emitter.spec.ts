@@ -178,7 +178,7 @@ test.describe('the handle', () => {
     await dragHandle(app, Math.PI, 131);
     await expect(
       app.page.getByRole('slider', { name: 'Launch speed' }),
-    ).toHaveAttribute('aria-valuenow', '2');
+    ).toHaveAttribute('aria-valuetext', '2');
   });
 });
 

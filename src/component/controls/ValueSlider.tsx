@@ -56,9 +56,10 @@ export function ValueSlider({
         <Slider
           accessibilityLabel={label}
           accessibilityValue={{ text: formatValue(value) }}
-          aria-valuemin={values[0]}
-          aria-valuemax={values[values.length - 1]}
-          aria-valuenow={value}
+          aria-valuemin={1}
+          aria-valuemax={values.length}
+          aria-valuenow={position}
+          aria-valuetext={formatValue(value)}
           minimumValue={1}
           maximumValue={values.length}
           step={1}

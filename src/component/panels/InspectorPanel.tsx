@@ -19,6 +19,8 @@ import { Panel, PanelBlock, type PanelPlacement } from '../overlay/Panel';
 interface InspectorPanelProps {
   placement: PanelPlacement;
   charge: Charge;
+  areLabelsShown: boolean;
+  onShowLabels: () => void;
   onStrengthChange: (q: number, isSliding: boolean) => void;
   onLabelChange: (text: string) => void;
   /** Called when a slider sweep or the typing of a label ends. */
@@ -38,6 +40,8 @@ const MOVES = [
 export function InspectorPanel({
   placement,
   charge,
+  areLabelsShown,
+  onShowLabels,
   onStrengthChange,
   onLabelChange,
   onInputEnd,
@@ -71,18 +75,27 @@ export function InspectorPanel({
       }
     >
       <PanelBlock>
-        <View style={styles.field}>
-          <TextField
-            label="Label"
-            value={labelText}
-            maxCodePointCount={MAX_LABEL_LENGTH}
-            autoCapitalize="none"
-            onChangeText={text => {
-              setTypedText(truncateText(text, MAX_LABEL_LENGTH));
-              onLabelChange(text);
-            }}
-            onBlur={() => onInputEnd()}
-          />
+        <View style={styles.labelRow}>
+          <View style={styles.field}>
+            <TextField
+              label="Label"
+              value={labelText}
+              maxCodePointCount={MAX_LABEL_LENGTH}
+              autoCapitalize="none"
+              onChangeText={text => {
+                setTypedText(truncateText(text, MAX_LABEL_LENGTH));
+                onLabelChange(text);
+              }}
+              onBlur={() => onInputEnd()}
+            />
+          </View>
+          {charge.label !== null && !areLabelsShown && (
+            <ToolButton
+              label="Show labels"
+              icon="eye-outline"
+              onPress={onShowLabels}
+            />
+          )}
         </View>
       </PanelBlock>
       <PanelBlock>
@@ -113,7 +126,8 @@ export function InspectorPanel({
 }
 
 const styles = StyleSheet.create({
-  field: { marginBottom: 6 },
+  labelRow: { flexDirection: 'row', gap: 8, marginBottom: 6 },
+  field: { flex: 1 },
   moves: { flexDirection: 'row', alignItems: 'center', marginRight: -8 },
   movesLabel: { minWidth: 84 },
   moveButtons: {

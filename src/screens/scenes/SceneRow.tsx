@@ -59,11 +59,6 @@ function SceneRowView(summary: SceneSummary): ReactElement {
       <ActionMenu
         actions={[
           {
-            label: 'Open',
-            icon: 'folder-open-outline',
-            onPress: openInWorkspace,
-          },
-          {
             label: 'Rename',
             icon: 'pencil-outline',
             onPress: () => dispatch(renameScene(summary)),

@@ -6,12 +6,16 @@ import { TemplateList } from '../../component/panels/TemplateList';
 import {
   chargeMoved,
   chargeRemoved,
+  displayChanged,
   editGroupEnded,
   emitterChanged,
   labelTyped,
   strengthChanged,
 } from '../../redux/editor/editorSlice';
-import { selectSelectedCharge } from '../../redux/editor/selectors';
+import {
+  selectDisplay,
+  selectSelectedCharge,
+} from '../../redux/editor/selectors';
 import { loadPreset, startDemonstration } from '../../redux/flows/newScenes';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { playbackChanged } from '../../redux/playbackSlice';
@@ -35,6 +39,7 @@ export function WorkspacePanel({
   const panel = useAppSelector(state => state.ui.panel);
   const charge = useAppSelector(selectSelectedCharge);
   const playback = useAppSelector(state => state.playback);
+  const { showLabels } = useAppSelector(selectDisplay);
   const launch = useLaunch(frameLoop);
   const placement: PanelPlacement = {
     layout,
@@ -49,6 +54,10 @@ export function WorkspacePanel({
       <InspectorPanel
         placement={placement}
         charge={charge}
+        areLabelsShown={showLabels}
+        onShowLabels={() =>
+          dispatch(displayChanged({ changes: { showLabels: true } }))
+        }
         onStrengthChange={(q, isSliding) =>
           dispatch(strengthChanged({ id, q, isSliding }))
         }

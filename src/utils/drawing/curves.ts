@@ -12,9 +12,9 @@ const CONTOUR_WIDTH = 0.9;
 const ARROWHEAD_HALF_LENGTH = 2.4;
 const ARROWHEAD_HALF_WIDTH = 2.5;
 
-/** Returns the world length of one stroke unit. Larger canvases get more. */
-function getStrokeUnit({ width, height, scale }: Viewport): number {
-  return clamp(Math.min(width, height) / 600, 1, 1.3) / scale;
+/** Larger canvases get slightly heavier strokes. */
+function getStrokeScale({ width, height }: Viewport): number {
+  return clamp(Math.min(width, height) / 600, 1, 1.3);
 }
 
 function createChevrons(arrowheads: Arrowhead[], unit: number): Point[] {
@@ -44,32 +44,33 @@ export function paintFieldLines(
 ): void {
   const { canvas, viewport, palette } = context;
   const color = palette.fieldLine;
-  const unit = getStrokeUnit(viewport);
-  const width = LINE_WIDTH * unit;
-  paintPolylines(context, lines, { color, width: width * viewport.scale });
+  const strokeScale = getStrokeScale(viewport);
+  const unit = strokeScale / viewport.scale;
+  paintPolylines(context, lines, { color, width: LINE_WIDTH * strokeScale });
   paintInWorld(canvas, viewport, () => {
-    const chevrons = createChevrons(arrowheads, unit);
-    drawSegments(canvas, chevrons, { color, width, cap: StrokeCap.Square });
+    drawSegments(canvas, createChevrons(arrowheads, unit), {
+      color,
+      width: LINE_WIDTH * unit,
+      cap: StrokeCap.Square,
+    });
   });
 }
 
 export function paintContours(
-  { canvas, viewport, palette }: PaintContext,
+  context: PaintContext,
   contours: readonly Contour[],
 ): void {
-  const width = CONTOUR_WIDTH * getStrokeUnit(viewport);
+  const { viewport, palette } = context;
+  const width = CONTOUR_WIDTH * getStrokeScale(viewport);
   const groups = [
     { sign: -1, color: palette.negativeContour },
     { sign: 0, color: palette.zeroContour },
     { sign: 1, color: palette.positiveContour },
   ];
-  paintInWorld(canvas, viewport, () => {
-    for (const { sign, color } of groups) {
-      const segmentLists = contours
-        .filter(contour => Math.sign(contour.level) === sign)
-        .map(contour => contour.segments);
-      const points = ([] as Point[]).concat(...segmentLists);
-      drawSegments(canvas, points, { color, width });
-    }
-  });
+  for (const { sign, color } of groups) {
+    const polylines = contours
+      .filter(contour => Math.sign(contour.level) === sign)
+      .flatMap(contour => contour.polylines);
+    paintPolylines(context, polylines, { color, width });
+  }
 }

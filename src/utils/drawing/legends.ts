@@ -1,5 +1,4 @@
 import type { SkRect } from '@shopify/react-native-skia';
-import type { Point } from '../physics/geometry';
 import { drawHeatValues } from './heatmap';
 import type { AnnotationContext, PaintContext } from './paintContext';
 import { drawRoundedRect, getFillPaint, getStrokePaint } from './primitives';
@@ -8,7 +7,6 @@ import { drawCenteredText } from './text';
 export const LEGEND_HEIGHT = 26;
 const PADDING = 10;
 const GAP = 6;
-const RAMP_WIDTH = 64;
 const RAMP_HEIGHT = 8;
 const RAMP_VALUES = {
   columnCount: 9,
@@ -27,37 +25,35 @@ export function paintCard(
 
 export function paintHeatLegend(
   context: AnnotationContext,
-  origin: Point,
+  rect: SkRect,
 ): void {
   const { canvas, palette, textShaper } = context;
   const weak = textShaper.shapeText('Weak', 12, palette.secondaryText);
   const strong = textShaper.shapeText('Strong', 12, palette.secondaryText);
-  const rampX = origin.x + PADDING + weak.width + GAP;
-  const strongX = rampX + RAMP_WIDTH + GAP;
-  const textY = origin.y + (LEGEND_HEIGHT - weak.height) / 2;
-  const width = strongX + strong.width + PADDING - origin.x;
+  const rampX = rect.x + PADDING + weak.width + GAP;
+  const strongX = rect.x + rect.width - PADDING - strong.width;
+  const textY = rect.y + (rect.height - weak.height) / 2;
 
-  paintCard(context, { ...origin, width, height: LEGEND_HEIGHT });
-  weak.paragraph.paint(canvas, origin.x + PADDING, textY);
+  paintCard(context, rect);
+  weak.paragraph.paint(canvas, rect.x + PADDING, textY);
   strong.paragraph.paint(canvas, strongX, textY);
   drawHeatValues(canvas, palette, RAMP_VALUES, {
     x: rampX,
-    y: origin.y + (LEGEND_HEIGHT - RAMP_HEIGHT) / 2,
-    width: RAMP_WIDTH,
+    y: rect.y + (rect.height - RAMP_HEIGHT) / 2,
+    width: strongX - GAP - rampX,
     height: RAMP_HEIGHT,
   });
 }
 
 export function paintRodCaption(
   context: AnnotationContext,
-  origin: Point,
+  rect: SkRect,
 ): void {
   const { canvas, palette, textShaper } = context;
   const text = textShaper.shapeText('Cross-section (1/r)', 12, palette.text);
-  const width = text.width + 2 * PADDING;
-  paintCard(context, { ...origin, width, height: LEGEND_HEIGHT });
+  paintCard(context, rect);
   drawCenteredText(canvas, text, {
-    x: origin.x + width / 2,
-    y: origin.y + LEGEND_HEIGHT / 2,
+    x: rect.x + rect.width / 2,
+    y: rect.y + rect.height / 2,
   });
 }

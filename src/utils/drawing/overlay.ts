@@ -1,3 +1,9 @@
+import type { SkRect } from '@shopify/react-native-skia';
+import {
+  CARD_MARGIN,
+  getCardRect,
+  type Corner,
+} from '../interaction/cardPlacement';
 import type { EmitterSettings } from '../physics/particles/emitter';
 import type { ParticleSystem } from '../physics/particles/particleSystem';
 import type { Readout } from '../physics/particles/readout';
@@ -18,6 +24,7 @@ export interface OverlayContent {
   isAiming: boolean;
   selectedCharge: Charge | null;
   pendingRemovals: readonly Charge[];
+  cardCorner: Corner;
   showHeatLegend: boolean;
   showRodCaption: boolean;
   /** Null while there is no particle or trail. */
@@ -26,23 +33,23 @@ export interface OverlayContent {
   readout: Readout | null;
 }
 
-const CARD_MARGIN = 8;
-
-/** Stacks the cards upward from the bottom left corner. */
+/** Stacks the cards outward from their corner of the free area. */
 function paintCards(context: AnnotationContext, content: OverlayContent): void {
-  const x = context.freeArea.minX + CARD_MARGIN;
-  let y = context.freeArea.maxY;
+  const { cardCorner, readout } = content;
+  let offset = 0;
+  function reserveCard(height: number): SkRect {
+    const rect = getCardRect(context.freeArea, cardCorner, offset, height);
+    offset += height + CARD_MARGIN;
+    return rect;
+  }
   if (content.showHeatLegend) {
-    y -= LEGEND_HEIGHT + CARD_MARGIN;
-    paintHeatLegend(context, { x, y });
+    paintHeatLegend(context, reserveCard(LEGEND_HEIGHT));
   }
   if (content.showRodCaption) {
-    y -= LEGEND_HEIGHT + CARD_MARGIN;
-    paintRodCaption(context, { x, y });
+    paintRodCaption(context, reserveCard(LEGEND_HEIGHT));
   }
-  if (content.readout) {
-    y -= ENERGY_CARD_HEIGHT + CARD_MARGIN;
-    paintEnergyBars(context, content.readout, { x, y });
+  if (readout) {
+    paintEnergyBars(context, readout, reserveCard(ENERGY_CARD_HEIGHT));
   }
 }
 

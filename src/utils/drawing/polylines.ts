@@ -11,6 +11,9 @@ import {
   type StripMesh,
 } from './stripMesh';
 
+/** A point this close to its chord, in half stroke widths, is not drawn. */
+const SIMPLIFICATION_TOLERANCE = 0.15;
+
 /** Appends the points from `firstIndex` to `lastIndex` as one stroke. */
 function appendStroke(
   mesh: StripMesh,
@@ -27,13 +30,22 @@ function appendStroke(
   const right = RIGHT_COORDINATES[MAX_OPACITY_INDEX];
   const sqrt = Math.sqrt;
   appendSeparator(mesh, points[firstIndex]);
+  const tolerance = SIMPLIFICATION_TOLERANCE * halfWidth;
+  let { x: previousX, y: previousY } = points[firstIndex];
   for (let index = firstIndex; index <= lastIndex; index++) {
     const { x, y } = points[index];
-    const previous = points[index > firstIndex ? index - 1 : index];
     const next = points[index < lastIndex ? index + 1 : index];
-    const dx = next.x - previous.x;
-    const dy = next.y - previous.y;
-    const factor = halfWidth / (sqrt(dx * dx + dy * dy) || 1);
+    const dx = next.x - previousX;
+    const dy = next.y - previousY;
+    const length = sqrt(dx * dx + dy * dy) || 1;
+    const offset = ((x - previousX) * dy - (y - previousY) * dx) / length;
+    const isRedundant = offset < tolerance && offset > -tolerance;
+    if (isRedundant && index > firstIndex && index < lastIndex) {
+      continue;
+    }
+    previousX = x;
+    previousY = y;
+    const factor = halfWidth / length;
     positions.push(
       { x: x - dy * factor, y: y + dx * factor },
       { x: x + dy * factor, y: y - dx * factor },

@@ -1,3 +1,4 @@
+import type { SkRect } from '@shopify/react-native-skia';
 import { convertToScreen } from '../interaction/viewport';
 import { clamp, getPolarPoint, type Point } from '../physics/geometry';
 import type { Readout } from '../physics/particles/readout';
@@ -13,7 +14,6 @@ import {
 } from './primitives';
 import { drawCenteredText } from './text';
 
-const CARD_WIDTH = 176;
 const CARD_PADDING = 10;
 const ROW_HEIGHT = 17;
 const NAME_COLUMN_WIDTH = 56;
@@ -56,16 +56,16 @@ export function paintVectors(
   paintVector(context, center, readout.force, 'F', palette.force);
 }
 
-/** Draws signed energy bars in a card whose top left corner is `origin`. */
+/** Draws signed energy bars about a central zero line. */
 export function paintEnergyBars(
   context: AnnotationContext,
   { kinetic, potential, isOriginShifted }: Readout,
-  origin: Point,
+  rect: SkRect,
 ): void {
   const { canvas, palette, textShaper } = context;
-  const left = origin.x + CARD_PADDING;
-  const top = origin.y + 5;
-  const halfSpan = (CARD_WIDTH - 2 * CARD_PADDING - NAME_COLUMN_WIDTH) / 2;
+  const left = rect.x + CARD_PADDING;
+  const top = rect.y + 5;
+  const halfSpan = (rect.width - 2 * CARD_PADDING - NAME_COLUMN_WIDTH) / 2;
   const zeroX = left + NAME_COLUMN_WIDTH + halfSpan;
   const title = isOriginShifted ? 'Energy above lowest point' : 'Energy';
   const rows = [
@@ -74,11 +74,7 @@ export function paintEnergyBars(
     { name: 'Total', value: kinetic + potential, color: palette.text },
   ];
 
-  paintCard(context, {
-    ...origin,
-    width: CARD_WIDTH,
-    height: ENERGY_CARD_HEIGHT,
-  });
+  paintCard(context, rect);
   textShaper
     .shapeText(title, 12, palette.text)
     .paragraph.paint(canvas, left, top);

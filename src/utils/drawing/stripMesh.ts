@@ -39,12 +39,12 @@ const paints = new Map<string, SkPaint>();
 
 /** The texture has `pixelWidth` covered rows between two transparent ones. */
 function createStripPaint(color: string, pixelWidth: number): SkPaint {
-  const [red, green, blue] = Skia.Color(color);
+  const [red, green, blue, alpha] = Skia.Color(color);
   const rowCount = pixelWidth + 2;
   const bytes = new Uint8ClampedArray(CHANNEL_COUNT * TEXTURE_WIDTH * rowCount);
   for (let row = 0; row < rowCount; row++) {
     // Transparent rows keep the colour, or filtering would darken the edges.
-    const coverage = row === 0 || row === rowCount - 1 ? 0 : 1;
+    const coverage = row === 0 || row === rowCount - 1 ? 0 : alpha;
     for (let column = 0; column < TEXTURE_WIDTH; column++) {
       const pixel = [red, green, blue, (coverage * column) / MAX_OPACITY_INDEX];
       bytes.set(

@@ -51,7 +51,8 @@ export class TextShaper {
     });
     builder.addText(text.replace(/\s/g, ' '));
     const paragraph = builder.build();
-    builder.dispose();
+    // The native builder has no `dispose`, although its type declares one.
+    builder.dispose?.();
     paragraph.layout(LAYOUT_WIDTH);
     return {
       paragraph,

@@ -1,4 +1,5 @@
 import type { TextShaper } from '../drawing/text';
+import { chooseCardCorner, type Corner } from '../interaction/cardPlacement';
 import {
   isSceneReachable,
   type DragPreview,
@@ -8,7 +9,7 @@ import { DragTracker } from '../interaction/dragTracker';
 import type { InteractionContext } from '../interaction/hitTest';
 import { fitViewport, type Viewport } from '../interaction/viewport';
 import { createField } from '../physics/field';
-import { createFieldSolver } from '../physics/fieldSolver';
+import { createFieldSolver, FRAME_BUDGET_MS } from '../physics/fieldSolver';
 import type { Unsubscribe } from '../platform/services';
 import { CanvasRenderer, type CanvasOutput } from './canvasRenderer';
 import type { CanvasInput, CanvasStatus } from './canvasState';
@@ -23,9 +24,12 @@ export interface FrameLoopCallbacks {
 // React Native provides this global, but its type definitions omit it.
 declare const performance: { now: () => number };
 
-const SOLVER_BUDGET_MS = 12;
 /** A picture passes through the UI thread and the compositor to the screen. */
 const PRESENTATION_FRAME_COUNT = 4;
+
+function getTimeMs(): number {
+  return performance.now();
+}
 
 function waitForFrame(): Promise<number> {
   return new Promise(resolve => requestAnimationFrame(resolve));
@@ -38,7 +42,7 @@ function waitForFrame(): Promise<number> {
 export class FrameLoop {
   readonly drags: DragTracker;
 
-  private readonly solver = createFieldSolver(() => performance.now());
+  private readonly solver = createFieldSolver(getTimeMs);
   private readonly player: ParticlePlayer;
   private readonly statusListeners = new Set<() => void>();
   private viewport: Viewport;
@@ -46,6 +50,7 @@ export class FrameLoop {
     null;
   private appliedPreview: DragPreview | null = null;
   private frameRequestId: number | null = null;
+  private cardCorner: Corner = 'bottomLeft';
   private isCapturing = false;
 
   constructor(
@@ -59,11 +64,14 @@ export class FrameLoop {
       () => this.requestFrame(),
       callbacks.onGesture,
     );
-    this.player = new ParticlePlayer({
-      field: createField(scene.charges, scene.law),
-      emitter: scene.emitter,
-      bounds: this.viewport.bounds,
-    });
+    this.player = new ParticlePlayer(
+      {
+        field: createField(scene.charges, scene.law),
+        emitter: scene.emitter,
+        bounds: this.viewport.bounds,
+      },
+      getTimeMs,
+    );
   }
 
   /** Draws to `output` until the returned function is called. */
@@ -98,7 +106,9 @@ export class FrameLoop {
       this.player.suspendClock();
       this.drags.cancelAll();
     }
-    this.drags.setContext(this.getInteractionContext());
+    const context = this.getInteractionContext();
+    this.cardCorner = chooseCardCorner(context);
+    this.drags.setContext(context);
   }
 
   firePulse(): void {
@@ -218,7 +228,7 @@ export class FrameLoop {
       timeMs,
       !input.isPaused && !isCapturing,
     );
-    const layers = this.solver.solveFrame(SOLVER_BUDGET_MS);
+    const layers = this.solver.solveFrame(FRAME_BUDGET_MS);
 
     canvas.renderer.renderFrame({
       style: {
@@ -235,7 +245,10 @@ export class FrameLoop {
         showLabels: input.scene.display.showLabels,
         paths: input.keepPaths ? player.system.finishedPaths : null,
       },
-      overlay: createOverlayContent(input, preview, player, isCapturing),
+      overlay: {
+        ...createOverlayContent(input, preview, player, isCapturing),
+        cardCorner: this.cardCorner,
+      },
     });
     this.statusListeners.forEach(listener => listener());
     if (isMoving || !this.solver.isComplete()) {

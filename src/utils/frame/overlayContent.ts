@@ -9,7 +9,7 @@ export function createOverlayContent(
   preview: DragPreview,
   player: ParticlePlayer,
   isClean: boolean,
-): OverlayContent {
+): Omit<OverlayContent, 'cardCorner'> {
   const { scene, keepPaths, selectedChargeId, isEmitterVisible } = input;
   const { system } = player;
   const hasEmitted =

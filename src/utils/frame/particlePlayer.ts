@@ -20,6 +20,7 @@ import {
   type ReadoutScale,
 } from '../physics/particles/readout';
 import { TickClock } from '../physics/particles/tickClock';
+import type { Clock } from '../physics/task';
 
 /** Everything that determines how particles launch and move. */
 export interface ParticleConditions {
@@ -30,6 +31,8 @@ export interface ParticleConditions {
 
 /** A twentieth of a second: the shortest step that visibly moves a particle. */
 const TICKS_PER_MANUAL_STEP = 6;
+/** Past this, playback slows down. Catching up would make each frame later. */
+const TICK_BUDGET_MS = 16;
 
 /** Plays a particle system against the display's clock. */
 export class ParticlePlayer {
@@ -44,7 +47,10 @@ export class ParticlePlayer {
     scale: ReadoutScale;
   } | null = null;
 
-  constructor({ field, emitter, bounds }: ParticleConditions) {
+  constructor(
+    { field, emitter, bounds }: ParticleConditions,
+    private readonly getTimeMs: Clock,
+  ) {
     this.emitter = emitter;
     this.environment = createEnvironment(field, emitter, bounds);
   }
@@ -103,8 +109,12 @@ export class ParticlePlayer {
   }
 
   private advanceTicks(tickCount: number): void {
+    const deadlineMs = this.getTimeMs() + TICK_BUDGET_MS;
     for (let index = 0; index < tickCount; index++) {
       this.system.advanceTick(this.emitter, this.environment);
+      if (this.getTimeMs() >= deadlineMs) {
+        break;
+      }
     }
   }
 }

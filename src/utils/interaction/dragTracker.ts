@@ -45,6 +45,7 @@ export class DragTracker {
   }
 
   pressPointer(id: PointerId, point: Point): void {
+    this.cancelPointer(id);
     const target = findTarget(this.context, point);
     const isAlreadyHeld = Array.from(this.drags.values()).some(
       drag => getTargetKey(drag.target) === getTargetKey(target),

@@ -38,8 +38,8 @@ export interface LineBatch {
 
 export interface Contour {
   level: number;
-  /** Each consecutive pair of points is one segment. */
-  segments: Point[];
+  /** A closed polyline repeats its first point. */
+  polylines: Point[][];
 }
 
 /** Row-major values from 0 to 1, on nodes that span `bounds`. */

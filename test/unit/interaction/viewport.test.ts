@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { chooseCardCorner } from '../../../src/utils/interaction/cardPlacement';
 import { isSceneReachable } from '../../../src/utils/interaction/drag';
 import { placeLabels } from '../../../src/utils/interaction/labelPlacement';
 import { fitViewport } from '../../../src/utils/interaction/viewport';
@@ -63,6 +64,15 @@ test.each([
     expect(getSlideOffset(layout, 300, { x: 100, y }, false)).toBe(expected);
   },
 );
+
+test('the legends leave a corner that holds a charge', () => {
+  const scene = { ...DIPOLE, charges: [createCharge(0.2, 0.9, 1)] };
+  const layout = computeWorkspaceLayout({ width: 320, height: 568 }, INSETS);
+  const viewport = fitViewport(scene, layout, layout.freeArea);
+  expect(
+    chooseCardCorner({ scene, layout, viewport, isEmitterVisible: true }),
+  ).toBe('bottomRight');
+});
 
 describe('labels', () => {
   const area = { minX: 0, maxX: 400, minY: 0, maxY: 400 };

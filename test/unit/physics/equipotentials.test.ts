@@ -1,6 +1,5 @@
 import { solveLayers } from '../../../src/utils/physics/fieldSolver';
-import { getDistance, type Point } from '../../../src/utils/physics/geometry';
-import { marchCell } from '../../../src/utils/physics/grid/contours';
+import { getDistance } from '../../../src/utils/physics/geometry';
 import type { LayerRequest } from '../../../src/utils/physics/layers';
 import { getHeatNodes, getLevels } from './support/inspection';
 import { computePercentile, computePotential } from './support/reference';
@@ -20,9 +19,13 @@ function computePotentialRange(request: LayerRequest) {
   return [0.05, 0.95].map(fraction => computePercentile(potentials, fraction));
 }
 
+/** Returns the two ends of each segment. */
 function solveZeroContour(request: LayerRequest) {
-  return solveLayers(request).contours.find(({ level }) => Object.is(level, 0))!
-    .segments;
+  return solveLayers(request)
+    .contours.find(({ level }) => Object.is(level, 0))!
+    .polylines.flatMap(points =>
+      points.slice(1).flatMap((end, index) => [points[index], end]),
+    );
 }
 
 describe.each(['point', 'rod'] as const)('levels under the %s law', law => {
@@ -65,10 +68,12 @@ describe.each(['point', 'rod'] as const)('levels under the %s law', law => {
 test('the contours of one charge are circles of the closed-form radius', () => {
   const charge = createCharge(1);
   const errors = solveLayers(createRequest([charge])).contours.map(
-    ({ level, segments }) => {
+    ({ level, polylines }) => {
       const radius = Math.sqrt(1 / level ** 2 - 1e-4);
       return Math.max(
-        ...segments.map(point => Math.abs(getDistance(point, charge) - radius)),
+        ...polylines
+          .flat()
+          .map(point => Math.abs(getDistance(point, charge) - radius)),
       );
     },
   );
@@ -103,33 +108,3 @@ test.each([null, 0])(
     expect(armLengths).toEqual([expect.closeTo(1, 6), expect.closeTo(1, 6)]);
   },
 );
-
-describe('a saddle cell', () => {
-  function marchSaddle(mainDiagonal: number, antiDiagonal: number) {
-    const segments: Point[] = [];
-    marchCell(
-      segments,
-      0,
-      4,
-      0,
-      4,
-      mainDiagonal,
-      antiDiagonal,
-      antiDiagonal,
-      mainDiagonal,
-    );
-    return segments.map(({ x, y }) => `${x},${y}`);
-  }
-
-  test('with a mean above the level cuts off its low corners', () => {
-    expect(marchSaddle(3, -1)).toEqual(['3,0', '4,1', '1,4', '0,3']);
-  });
-
-  test('with a mean below the level cuts off its high corners', () => {
-    expect(marchSaddle(1, -3)).toEqual(['1,0', '0,1', '3,4', '4,3']);
-  });
-
-  test('with a mean at the level joins opposite edges', () => {
-    expect(marchSaddle(1, -1)).toEqual(['2,0', '2,4', '0,2', '4,2']);
-  });
-});

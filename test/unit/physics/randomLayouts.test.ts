@@ -144,8 +144,8 @@ test('contours lie on their level', () => {
     const { contours } = solveLayers(
       changeSettings(request, { showFieldLines: false }),
     );
-    const misplaced = contours.flatMap(({ level, segments }) =>
-      segments.filter(point => {
+    const misplaced = contours.flatMap(({ level, polylines }) =>
+      polylines.flat().filter(point => {
         // Where E vanishes, a tiny error in V is a large distance.
         const tolerance =
           0.002 * computeStrength(request, point) +

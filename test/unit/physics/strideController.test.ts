@@ -49,3 +49,12 @@ test('each reduction of the stride takes twice as many fast frames', () => {
   expect(frameCounts).toEqual([4, 8, 16]);
   expect(controller.getStride()).toBe(2);
 });
+
+test('3,600 lines stay thinned to at most 300 however fast they are traced', () => {
+  const controller = createStrideController();
+  controller.setLineCount(3600);
+  for (let frame = 0; frame < 100; frame++) {
+    controller.recordFit(0.01);
+  }
+  expect(controller.getStride()).toBe(16);
+});

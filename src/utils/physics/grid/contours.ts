@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise -- Each edge has one visited bit per level. */
 import type { Point } from '../geometry';
 import type { Contour } from '../layers';
 import { processRows, type Task } from '../task';
@@ -5,156 +6,176 @@ import type { GridLayout } from './gridLayout';
 
 /** A saddle's mean equals the level if it is this close, relative to its corners. */
 const SADDLE_TOLERANCE = 1e-6;
-const SLICE_ROW_COUNT = 8;
+const SLICE_ROW_COUNT = 4;
+
+interface ContourGrid extends GridLayout {
+  values: Float64Array;
+  contours: Contour[];
+  /** The levels between -Infinity and Infinity. */
+  bandEdges: number[];
+  /** Indexed by the sum of an edge's nodes, unique for an even column count. */
+  visitedLevels: Uint32Array;
+}
 
 /**
- * Marching squares for all `levels` (ascending) in one pass. A node's band is
- * the number of levels at or below its value, so a cell whose corners share a
- * band has no contour.
+ * Marching squares for all `levels` (ascending, at most 32). One pass finds the
+ * crossed edges, and each contour is followed from its first one.
  */
 export function* traceContours(
   layout: GridLayout,
   values: Float64Array,
   levels: readonly number[],
 ): Task<Contour[]> {
-  const contours = levels.map((level): Contour => ({ level, segments: [] }));
-  const bandEdges = [-Infinity, ...levels, Infinity];
-  const bands = new Uint8Array(layout.columnCount);
-  yield* processRows(layout.rowCount, SLICE_ROW_COUNT, row =>
-    marchRow(layout, values, row, bandEdges, bands, contours),
+  const grid: ContourGrid = {
+    ...layout,
+    values,
+    contours: levels.map(level => ({ level, polylines: [] })),
+    bandEdges: [-Infinity, ...levels, Infinity],
+    visitedLevels: new Uint32Array(2 * values.length),
+  };
+  const { columnCount, rowCount } = layout;
+  // A contour that crosses no row runs from the first column to the last.
+  scanNodes(grid, 0, columnCount, rowCount);
+  yield* processRows(rowCount, SLICE_ROW_COUNT, row =>
+    scanNodes(grid, row * columnCount, 1, columnCount),
   );
-  return contours;
+  return grid.contours;
 }
 
-/**
- * Adds the segments of the cells above `row`. `bands` holds the bands of the
- * previous row on entry, and those of `row` on return.
- */
-function marchRow(
-  layout: GridLayout,
-  values: Float64Array,
-  row: number,
-  bandEdges: readonly number[],
-  bands: Uint8Array,
-  contours: readonly Contour[],
+/** Scans a row or column. A node's band is the number of levels at or below it. */
+function scanNodes(
+  grid: ContourGrid,
+  firstNode: number,
+  nodeStride: number,
+  nodeCount: number,
 ): void {
-  const { max, min } = Math;
-  const { bounds, columnCount, cellWidth, cellHeight } = layout;
-  const { minX, minY } = bounds;
-  const bottomY = minY + row * cellHeight;
-  const topY = minY + (row - 1) * cellHeight;
-  const rowStart = row * columnCount;
+  const { values, bandEdges } = grid;
+  const endNode = firstNode + nodeCount * nodeStride;
   let band = 0;
-  let topBand = 0;
-  for (let column = 0; column < columnCount; column++) {
-    const node = rowStart + column;
+  while (values[firstNode] >= bandEdges[band + 1]) {
+    band++;
+  }
+  let lowerEdge = bandEdges[band];
+  let upperEdge = bandEdges[band + 1];
+  for (let node = firstNode; node < endNode; node += nodeStride) {
     const value = values[node];
-    const leftBand = band;
-    const topLeftBand = topBand;
-    while (value >= bandEdges[band + 1]) {
-      band++;
-    }
-    while (value < bandEdges[band]) {
-      band--;
-    }
-    topBand = bands[column];
-    bands[column] = band;
-
-    if (row > 0 && column > 0) {
-      const firstIndex = min(band, leftBand, topBand, topLeftBand);
-      const endIndex = max(band, leftBand, topBand, topLeftBand);
-      for (let index = firstIndex; index < endIndex; index++) {
-        const { level, segments } = contours[index];
-        marchCell(
-          segments,
-          minX + (column - 1) * cellWidth,
-          minX + column * cellWidth,
-          topY,
-          bottomY,
-          values[node - columnCount - 1] - level,
-          values[node - columnCount] - level,
-          values[node - 1] - level,
-          value - level,
-        );
-      }
-    }
-
-    if (band === topBand) {
-      column = findRunEnd(values, rowStart, column, bandEdges, bands);
+    while (value < lowerEdge || value >= upperEdge) {
+      const isRising = value >= upperEdge;
+      addPolyline(grid, isRising ? band : band - 1, node - nodeStride, node);
+      band += isRising ? 1 : -1;
+      lowerEdge = bandEdges[band];
+      upperEdge = bandEdges[band + 1];
     }
   }
+}
+
+/** Adds the contour through the edge between two nodes, unless it is traced. */
+function addPolyline(
+  grid: ContourGrid,
+  levelIndex: number,
+  firstNode: number,
+  secondNode: number,
+): void {
+  if (grid.visitedLevels[firstNode + secondNode] & (1 << levelIndex)) {
+    return;
+  }
+  const points: Point[] = [];
+  const isClosed = followContour(
+    grid,
+    levelIndex,
+    firstNode,
+    secondNode,
+    points,
+  );
+  if (!isClosed) {
+    // The walk in the opposite direction adds the starting point again.
+    points.reverse().pop();
+    followContour(grid, levelIndex, secondNode, firstNode, points);
+  }
+  grid.contours[levelIndex].polylines.push(points);
 }
 
 /**
- * Returns the last column up to which this row and the previous one stay in the
- * band of `column`. Most cells lie in such runs, which a tight loop skips.
+ * Walks from cell to cell with `leftNode` on its left, and appends each crossing
+ * to `points`. Returns true at its starting edge and false at the grid's border.
  */
-function findRunEnd(
-  values: Float64Array,
-  rowStart: number,
-  column: number,
-  bandEdges: readonly number[],
-  bands: Uint8Array,
-): number {
-  const band = bands[column];
-  const lowerEdge = bandEdges[band];
-  const upperEdge = bandEdges[band + 1];
-  let next = column + 1;
-  // Past the last column, `bands[next]` is undefined.
-  while (bands[next] === band) {
-    const value = values[rowStart + next];
-    if (value < lowerEdge || value >= upperEdge) {
-      break;
+function followContour(
+  grid: ContourGrid,
+  levelIndex: number,
+  leftNode: number,
+  rightNode: number,
+  points: Point[],
+): boolean {
+  const {
+    values,
+    visitedLevels,
+    columnCount,
+    rowCount,
+    cellWidth,
+    cellHeight,
+  } = grid;
+  const { minX, minY } = grid.bounds;
+  const { level } = grid.contours[levelIndex];
+  const startEdge = leftNode + rightNode;
+  // The position of the left node, and the step from it to the right node.
+  let column = leftNode % columnCount;
+  let row = (leftNode - column) / columnCount;
+  let sideX = (rightNode % columnCount) - column;
+  let sideY = (rightNode - leftNode - sideX) / columnCount;
+  let edge = startEdge;
+  let pointCount = points.length;
+
+  for (let stepCount = 0; stepCount < 2 || edge !== startEdge; stepCount++) {
+    const node = row * columnCount + column;
+    const side = sideY * columnCount + sideX;
+    const left = values[node] - level;
+    const right = values[node + side] - level;
+    const t = left / (left - right);
+    points[pointCount++] = {
+      x: minX + (column + t * sideX) * cellWidth,
+      y: minY + (row + t * sideY) * cellHeight,
+    };
+    edge = 2 * node + side;
+    visitedLevels[edge] |= 1 << levelIndex;
+
+    const forwardX = sideY;
+    const forwardY = -sideX;
+    const nextColumn = column + forwardX;
+    const nextRow = row + forwardY;
+    if (
+      nextColumn < 0 ||
+      nextColumn >= columnCount ||
+      nextRow < 0 ||
+      nextRow >= rowCount
+    ) {
+      return false;
     }
-    next++;
-  }
-  return next - 1;
-}
+    const nextNode = nextRow * columnCount + nextColumn;
+    const nextLeft = values[nextNode] - level;
+    const nextRight = values[nextNode + side] - level;
+    let turnsLeft = left < 0 !== nextLeft < 0;
+    let turnsRight = right < 0 !== nextRight < 0;
+    if (turnsLeft && turnsRight) {
+      const mean = (left + right + nextLeft + nextRight) / 4;
+      const isCross =
+        Math.abs(mean) <=
+        SADDLE_TOLERANCE * Math.abs(left - right + nextRight - nextLeft);
+      turnsLeft = !isCross && mean < 0 !== left < 0;
+      turnsRight = !isCross && !turnsLeft;
+    }
 
-/** Adds one cell's segments. The corner values are relative to the level. */
-export function marchCell(
-  segments: Point[],
-  leftX: number,
-  rightX: number,
-  topY: number,
-  bottomY: number,
-  topLeft: number,
-  topRight: number,
-  bottomLeft: number,
-  bottomRight: number,
-): void {
-  const width = rightX - leftX;
-  const height = bottomY - topY;
-  const startLength = segments.length;
-  // On Hermes an indexed store is faster than `push`.
-  let length = startLength;
-  if (topLeft < 0 !== topRight < 0) {
-    const t = topLeft / (topLeft - topRight);
-    segments[length++] = { x: leftX + t * width, y: topY };
-  }
-  if (topRight < 0 !== bottomRight < 0) {
-    const t = topRight / (topRight - bottomRight);
-    segments[length++] = { x: rightX, y: topY + t * height };
-  }
-  if (bottomLeft < 0 !== bottomRight < 0) {
-    const t = bottomLeft / (bottomLeft - bottomRight);
-    segments[length++] = { x: leftX + t * width, y: bottomY };
-  }
-  if (topLeft < 0 !== bottomLeft < 0) {
-    const t = topLeft / (topLeft - bottomLeft);
-    segments[length++] = { x: leftX, y: topY + t * height };
-  }
-
-  const isSaddle = length - startLength === 4;
-  if (isSaddle) {
-    const [top, right, bottom, left] = segments.splice(startLength);
-    const mean = (topLeft + topRight + bottomLeft + bottomRight) / 4;
-    if (Math.abs(mean) <= SADDLE_TOLERANCE * Math.abs(topLeft - topRight)) {
-      segments.push(top, bottom, left, right);
-    } else if (mean < 0 === topLeft < 0) {
-      segments.push(top, right, bottom, left);
+    if (turnsLeft) {
+      sideX = forwardX;
+      sideY = forwardY;
+    } else if (turnsRight) {
+      column = nextColumn + sideX;
+      row = nextRow + sideY;
+      sideX = -forwardX;
+      sideY = -forwardY;
     } else {
-      segments.push(top, left, bottom, right);
+      column = nextColumn;
+      row = nextRow;
     }
   }
+  return true;
 }

@@ -8,9 +8,9 @@ import { createLineStore, type FieldLine } from './lineStore';
 import { findCircleEntry } from './polyline';
 import {
   createSeedRings,
+  estimateLineCount,
   getSeedAngle,
   SEED_RADIUS,
-  type SeedRing,
 } from './seeds';
 import { MAX_STRIDE } from './strideController';
 import { reachesSink, traceLine } from './traceLine';
@@ -135,14 +135,7 @@ export function createLineSet(
   }
 
   function getSubsetProgress(): number {
-    // Most lines join a positive charge to a negative one and count for both.
-    return (
-      lineCount /
-      Math.max(
-        countSeeds(positiveRings, stride),
-        countSeeds(negativeRings, stride),
-      )
-    );
+    return lineCount / estimateLineCount(field, density, stride);
   }
 
   return {
@@ -151,11 +144,4 @@ export function createLineSet(
     getSubsetProgress,
     collectBatches: store.collectBatches,
   };
-}
-
-function countSeeds(rings: readonly SeedRing[], stride: number): number {
-  return rings.reduce(
-    (sum, ring) => sum + Math.ceil(ring.seedCount / stride),
-    0,
-  );
 }

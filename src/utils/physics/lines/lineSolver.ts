@@ -3,6 +3,7 @@ import { isSameBounds } from '../geometry';
 import type { LineBatch } from '../layers';
 import { type Clock, runTask } from '../task';
 import { createLineSet, type LineInput, type LineSet } from './lineSet';
+import { estimateLineCount } from './seeds';
 import { createStrideController } from './strideController';
 
 /** Decides which field lines are traced and shown in each frame. */
@@ -57,6 +58,9 @@ export function createLineSolver(getTimeMs: Clock): LineSolver {
   /** Tries to trace a whole subset within the first frame of an input. */
   function startLineSet(lineInput: LineInput, deadlineMs: number): void {
     const startMs = getTimeMs();
+    strideController.setLineCount(
+      estimateLineCount(lineInput.field, lineInput.density, 1),
+    );
     const stride = deadlineMs === Infinity ? 1 : strideController.getStride();
     const started = createLineSet(lineInput, stride);
     const hasSubset = runTask(started.subsetTask, deadlineMs, getTimeMs);

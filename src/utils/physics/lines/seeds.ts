@@ -19,6 +19,27 @@ export interface SeedRing {
   phase: number;
 }
 
+function getSeedCount({ q }: PointCharge, density: LineDensity): number {
+  return Math.round(Math.abs(q) * LINES_PER_UNIT_CHARGE[density]);
+}
+
+/** Most lines join a positive charge to a negative one and count for both. */
+export function estimateLineCount(
+  { charges }: Field,
+  density: LineDensity,
+  stride: number,
+): number {
+  const countSeeds = (sign: number): number =>
+    charges
+      .filter(charge => charge.q * sign > 0)
+      .reduce(
+        (sum, charge) =>
+          sum + Math.ceil(getSeedCount(charge, density) / stride),
+        0,
+      );
+  return Math.max(countSeeds(1), countSeeds(-1));
+}
+
 export function createSeedRings(
   field: Field,
   density: LineDensity,
@@ -30,9 +51,7 @@ export function createSeedRings(
     const isAligned = Math.hypot(external.x, external.y) >= MIN_ALIGNING_FIELD;
     return {
       charge,
-      seedCount: Math.round(
-        Math.abs(charge.q) * LINES_PER_UNIT_CHARGE[density],
-      ),
+      seedCount: getSeedCount(charge, density),
       phase: isAligned ? Math.atan2(external.y, external.x) : 0,
     };
   });

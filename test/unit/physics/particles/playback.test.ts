@@ -26,7 +26,7 @@ function createPlayer(
   settings: Partial<EmitterSettings>,
   charges?: PointCharge[],
 ) {
-  return new ParticlePlayer(createConditions(settings, charges));
+  return new ParticlePlayer(createConditions(settings, charges), () => 0);
 }
 
 function playSeconds(player: ParticlePlayer, seconds: number, frameRate = 60) {
@@ -69,6 +69,18 @@ describe('time', () => {
     player.advanceFrame(0, true);
     player.advanceFrame(5000, true);
     expect(player.system.particles[0].state.ageTicks).toBe(30);
+  });
+
+  test('an overloaded device slows playback instead of falling behind', () => {
+    let timeMs = 0;
+    const player = new ParticlePlayer(
+      createConditions({}),
+      () => (timeMs += 10),
+    );
+    player.firePulse();
+    player.advanceFrame(0, true);
+    player.advanceFrame(200, true);
+    expect(player.system.particles[0].state.ageTicks).toBe(2);
   });
 
   test('no time passes during a pause', () => {

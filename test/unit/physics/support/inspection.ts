@@ -103,7 +103,7 @@ function flattenLayers(layers: FieldLayers) {
       .sort((first, second) => comparePoints(first[0], second[0]))
       .flat(),
     ...getArrowheads(layers).sort(comparePoints),
-    ...layers.contours.flatMap(contour => contour.segments),
+    ...layers.contours.flatMap(contour => contour.polylines.flat()),
   ];
   return [
     ...points.map(point => point.x),
