@@ -5,7 +5,7 @@ import { browserAppState } from './services/appState';
 import { browserCapture } from './services/capture';
 import { browserFiles } from './services/files';
 import { browserShare } from './services/share';
-import { browserStorage } from './services/storage';
+import { createBrowserStorage } from './services/storage';
 
 // Chromium treats a quick drag as a fling and then swallows the next tap.
 document.addEventListener(
@@ -19,7 +19,7 @@ document.addEventListener(
 );
 
 const App = createApp({
-  storage: browserStorage,
+  storage: createBrowserStorage(),
   share: browserShare,
   capture: browserCapture,
   files: browserFiles,

@@ -1,5 +1,6 @@
 import type { AppDriver } from '../../dev/driver/appDriver';
 import { readCounters, waitUntilIdle } from '../../dev/driver/counters';
+import { readStoredValue } from '../../dev/driver/storage';
 import { getDistance } from '../../src/utils/physics/geometry';
 import {
   createChargeGrid,
@@ -100,6 +101,14 @@ test.describe('with one charge', () => {
       const field = app.page.getByRole('textbox', { name: 'Label' });
       await field.fill('🧲'.repeat(13));
       await expect(field).toHaveValue('🧲'.repeat(12));
+    });
+
+    test('a hidden label can be shown from its field', async ({ app }) => {
+      await app.page.getByRole('textbox', { name: 'Label' }).fill('A');
+      await app.tapButton('Show labels');
+      await expect
+        .poll(() => readStoredValue(app.page, 'draft'))
+        .toContain('"showLabels":true');
     });
 
     test('Delete removes the charge', async ({ app }) => {

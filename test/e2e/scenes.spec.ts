@@ -1,5 +1,5 @@
 import type { AppDriver } from '../../dev/driver/appDriver';
-import { readStoredValue, writeStoredValues } from '../../dev/driver/storage';
+import { writeStoredValues } from '../../dev/driver/storage';
 import { omitIdsAndDates, readFixture } from '../support/sceneFiles';
 import { expect, getCharges, test } from './support/fixtures';
 
@@ -122,9 +122,11 @@ test('a file opened by the system leads to Scenes', async ({ app }) => {
   await expect(app.getButton(/^Open Trap/)).toBeVisible();
 });
 
-test('the draft survives a reload, still unsaved', async ({ app }) => {
+test('the draft survives an immediate reload, still unsaved', async ({
+  app,
+}) => {
   await app.tapButton('Add negative charge');
-  await expect.poll(() => readStoredValue(app.page, 'draft')).not.toBeNull();
+  await expect(getCharges(app)).toHaveCount(1);
   await app.page.reload();
   await expect(getCharges(app)).toHaveAccessibleName(/−1/);
   await expect(app.page.getByText('Unsaved')).toBeVisible();

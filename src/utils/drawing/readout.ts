@@ -56,17 +56,19 @@ export function paintVectors(
   paintVector(context, center, readout.force, 'F', palette.force);
 }
 
-/** Draws signed energy bars about a central zero line. */
+/** Draws signed energy bars about a zero line. */
 export function paintEnergyBars(
   context: AnnotationContext,
-  { kinetic, potential, isOriginShifted }: Readout,
+  { kinetic, potential, isOriginShifted, hasNegativeEnergy }: Readout,
   rect: SkRect,
 ): void {
   const { canvas, palette, textShaper } = context;
   const left = rect.x + CARD_PADDING;
   const top = rect.y + 5;
-  const halfSpan = (rect.width - 2 * CARD_PADDING - NAME_COLUMN_WIDTH) / 2;
-  const zeroX = left + NAME_COLUMN_WIDTH + halfSpan;
+  const axisLength = rect.width - 2 * CARD_PADDING - NAME_COLUMN_WIDTH;
+  const negativeLength = axisLength * (hasNegativeEnergy ? 0.5 : 0.1);
+  const positiveLength = axisLength - negativeLength;
+  const zeroX = left + NAME_COLUMN_WIDTH + negativeLength;
   const title = isOriginShifted ? 'Energy above lowest point' : 'Energy';
   const rows = [
     { name: 'Kinetic', value: kinetic, color: palette.velocity },
@@ -85,7 +87,12 @@ export function paintEnergyBars(
     text.paragraph.paint(canvas, left, rowTop);
     const bar = [
       { x: zeroX, y },
-      { x: zeroX + halfSpan * clamp(value, -1, 1), y },
+      {
+        x:
+          zeroX +
+          clamp(value * positiveLength, -negativeLength, positiveLength),
+        y,
+      },
     ];
     drawSegments(canvas, bar, { color, width: BAR_THICKNESS });
   });

@@ -87,9 +87,9 @@ export function createFieldSolver(getTimeMs: () => number): FieldSolver {
     const gridShare = lineSolver.isThinned()
       ? GRID_SHARE_WITH_THINNED_LINES
       : GRID_SHARE_WITH_ALL_LINES;
-    gridSolver.advance(startMs + budgetMs * gridShare);
-    lineSolver.advance(startMs + budgetMs);
-    gridSolver.advance(startMs + budgetMs);
+    gridSolver.solveUntil(startMs + budgetMs * gridShare);
+    lineSolver.solveUntil(startMs + budgetMs);
+    gridSolver.solveUntil(startMs + budgetMs);
 
     if (hasNewLayers()) {
       layers = collectLayers();

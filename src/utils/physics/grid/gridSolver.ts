@@ -30,7 +30,7 @@ export interface GridInput {
 /** Keeps each grid layer until its replacement is ready. */
 export interface GridSolver {
   setInput(input: GridInput): void;
-  advance(deadlineMs: number): void;
+  solveUntil(deadlineMs: number): void;
   getContours(): readonly Contour[];
   getHeat(): HeatGrid | null;
   isComplete(): boolean;
@@ -111,7 +111,7 @@ export function createGridSolver(getTimeMs: Clock): GridSolver {
     );
   }
 
-  function advance(deadlineMs: number): void {
+  function solveUntil(deadlineMs: number): void {
     while (latestInput && !isComplete()) {
       job ??= { input: latestInput, task: updateLayers(latestInput) };
       if (!runTask(job.task, deadlineMs, getTimeMs)) {
@@ -123,7 +123,7 @@ export function createGridSolver(getTimeMs: Clock): GridSolver {
 
   return {
     setInput,
-    advance,
+    solveUntil,
     getContours: () => contours?.layer ?? NO_CONTOURS,
     getHeat: () => heat?.layer ?? null,
     isComplete,

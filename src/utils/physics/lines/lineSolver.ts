@@ -10,7 +10,7 @@ import { createStrideController } from './strideController';
 export interface LineSolver {
   /** A null `input` blanks the layer. */
   setInput(input: LineInput | null, isGesture: boolean): void;
-  advance(deadlineMs: number): void;
+  solveUntil(deadlineMs: number): void;
   getBatches(): readonly LineBatch[];
   isThinned(): boolean;
   isComplete(): boolean;
@@ -97,7 +97,7 @@ export function createLineSolver(getTimeMs: Clock): LineSolver {
     publishLines(current);
   }
 
-  function advance(deadlineMs: number): void {
+  function solveUntil(deadlineMs: number): void {
     if (isFinished || input === null) {
       return;
     }
@@ -110,7 +110,7 @@ export function createLineSolver(getTimeMs: Clock): LineSolver {
 
   return {
     setInput,
-    advance,
+    solveUntil,
     getBatches: () => batches,
     isThinned: () => strideController.getStride() > 1,
     isComplete: () => isFinished,

@@ -52,7 +52,8 @@ export function createStrideController(): StrideController {
   function recordOverrun(progress: number): void {
     overrunCount++;
     lowUsageCount = 0;
-    if (overrunCount >= OVERRUN_LIMIT || (!hasFitted && progress < 0.25)) {
+    const isConclusive = !hasFitted && (stride > 1 || progress < 0.25);
+    if (overrunCount >= OVERRUN_LIMIT || isConclusive) {
       const doublingCount = Math.max(1, Math.ceil(-Math.log2(progress)));
       stride = Math.min(MAX_STRIDE, stride * 2 ** doublingCount);
     }

@@ -15,6 +15,7 @@ export interface ReadoutScale {
   speed: number;
   /** The potential energy that the bars treat as zero. */
   potentialOrigin: number;
+  hasNegativeEnergy: boolean;
 }
 
 /** A particle's vectors and energies, as multiples of a `ReadoutScale`. */
@@ -25,6 +26,7 @@ export interface Readout {
   kinetic: number;
   potential: number;
   isOriginShifted: boolean;
+  hasNegativeEnergy: boolean;
 }
 
 /** Bounds the look-ahead to a few milliseconds on an interpreter. */
@@ -74,9 +76,14 @@ export function estimateReadoutScale(
   // Far from V = 0, the exchange of energy would be too small to see.
   const potentialOrigin =
     Math.abs(minPotential) > 4 * maxKinetic ? minPotential : 0;
+  // An attracting charge can make the energy negative beyond the look-ahead.
+  const isAttracted = environment.field.charges.some(
+    ({ q }) => q * particle.sign < 0,
+  );
   const force = { x: 0, y: 0 };
   return {
     potentialOrigin,
+    hasNegativeEnergy: minPotential < potentialOrigin || isAttracted,
     energy: getRobustMaximum(
       energies.map(({ kinetic, potential }) => {
         const relative = potential - potentialOrigin;
@@ -108,5 +115,6 @@ export function createReadout(
     kinetic: kinetic / scale.energy,
     potential: (potential - scale.potentialOrigin) / scale.energy,
     isOriginShifted: scale.potentialOrigin !== 0,
+    hasNegativeEnergy: scale.hasNegativeEnergy,
   };
 }
