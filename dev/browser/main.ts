@@ -1,3 +1,4 @@
+/// <reference types="vite/client" />
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 

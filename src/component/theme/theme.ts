@@ -24,7 +24,7 @@ export const REGULAR_FONT = 'SourceSans3-Regular';
 export const SEMIBOLD_FONT = 'SourceSans3-SemiBold';
 export const MIN_TOUCH_SIZE = 44;
 export const CONTROL_RADIUS = 12;
-export const SURFACE_RADIUS = 16;
+const SURFACE_RADIUS = 16;
 /** Bars over the canvas have a fixed size, so their text scales less. */
 export const MAX_BAR_FONT_SCALE = 1.2;
 

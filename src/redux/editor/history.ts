@@ -17,7 +17,7 @@ export interface EditorState {
   replacementCount: number;
 }
 
-export const MAX_HISTORY_LENGTH = 100;
+const MAX_HISTORY_LENGTH = 100;
 
 export function createEditorState(document: SceneDocument): EditorState {
   return {

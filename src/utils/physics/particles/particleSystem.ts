@@ -19,7 +19,7 @@ import {
 } from './trail';
 
 export const MAX_PARTICLE_COUNT = 200;
-export const MAX_PATH_COUNT = 20;
+const MAX_PATH_COUNT = 20;
 export const FADE_DURATION_TICKS = 60;
 
 export interface Particle {
