@@ -1,5 +1,4 @@
-import isEqual from 'fast-deep-equal';
-import type { Field } from '../physics/field';
+import { isSameField, type Field } from '../physics/field';
 import type { Bounds } from '../physics/geometry';
 import {
   isStreaming,
@@ -43,9 +42,9 @@ export class ParticlePlayer {
   private environment: Environment;
   private scaleCache: {
     particle: Particle;
-    environment: Environment;
     scale: ReadoutScale;
   } | null = null;
+  private isScaleStale = false;
 
   constructor(
     { field, emitter, bounds }: ParticleConditions,
@@ -57,13 +56,11 @@ export class ParticlePlayer {
 
   setConditions({ field, emitter, bounds }: ParticleConditions): void {
     this.emitter = emitter;
-    const environment = createEnvironment(field, emitter, bounds);
-    if (!isEqual(field, this.environment.field)) {
+    if (!isSameField(field, this.environment.field)) {
       this.system.clearPaths();
+      this.isScaleStale = true;
     }
-    if (!isEqual(environment, this.environment)) {
-      this.environment = environment;
-    }
+    this.environment = createEnvironment(field, emitter, bounds);
   }
 
   firePulse(): void {
@@ -100,10 +97,11 @@ export class ParticlePlayer {
     }
     if (
       this.scaleCache?.particle !== particle ||
-      (this.scaleCache.environment !== environment && !isFieldChanging)
+      (this.isScaleStale && !isFieldChanging)
     ) {
       const scale = estimateReadoutScale(particle.state, environment);
-      this.scaleCache = { particle, environment, scale };
+      this.scaleCache = { particle, scale };
+      this.isScaleStale = false;
     }
     return createReadout(particle.state, environment, this.scaleCache.scale);
   }

@@ -234,6 +234,16 @@ describe('the readout', () => {
     expect(Math.max(...totals) - Math.min(...totals)).toBeLessThan(0.001);
   });
 
+  test('keeps its scale when the playback speed changes', () => {
+    const player = createPlayer(ORBIT.emitter, ORBIT.charges);
+    player.firePulse();
+    const expected = player.getReadout(false);
+    player.setConditions(
+      createConditions({ ...ORBIT.emitter, timeScale: 1 / 64 }, ORBIT.charges),
+    );
+    expect(player.getReadout(false)).toEqual(expected);
+  });
+
   test('shows the total draining visibly in the trap', () => {
     const totals = listTotals(TRAP);
     expect(totals[0]).toBeGreaterThan(0.8);
