@@ -121,6 +121,26 @@ test('Clear particles removes particles and kept paths', async ({ app }) => {
   expect(await countPathPixels()).toBe(0);
 });
 
+test('the kept path of a head-on particle reaches its turning point', async ({
+  app,
+}) => {
+  await app.openScene({
+    name: 'Head-on',
+    charges: [{ x: 0.8, y: 0.5, q: 1 }],
+    emitter: { x: 0.2, y: 0.5, speed: 3 },
+  });
+  await app.tapButton('Emitter');
+  await app.tapControl('tab', 'Motion');
+  await app.tapControl('switch', 'Keep paths');
+  await app.tapButton('Close');
+  await app.tapButton('Fire');
+  // Energy conservation: 1 / turningDistance = 1 / 0.6 + 3² / 2.
+  const expected = app.getScreenPoint(0.8 - 1 / (1 / 0.6 + 4.5), 0.5);
+  const pixels = await findCanvasPixels(app, isAmber);
+  const maxX = Math.max(...pixels.map(point => point.x));
+  expect(Math.abs(maxX - expected.x)).toBeLessThan(3);
+});
+
 for (const { name, description } of DEMONSTRATIONS) {
   test(`the ${name} demonstration starts by itself`, async ({ app }) => {
     await app.startDemonstration(name);

@@ -55,7 +55,10 @@ function appendStroke(
   appendSeparator(mesh, points[lastIndex]);
 }
 
-/** Omits segments outside `bounds`, since each vertex costs a native read. */
+/**
+ * Omits segments outside `bounds`, since each vertex costs a native read. A
+ * reversal starts a new stroke, or its collinear apex would be simplified away.
+ */
 function appendVisibleStrokes(
   mesh: StripMesh,
   points: Point[],
@@ -63,17 +66,24 @@ function appendVisibleStrokes(
   halfWidth: number,
 ): void {
   let firstIndex = 0;
+  let previousDx = 0;
+  let previousDy = 0;
   for (let index = 1; index < points.length; index++) {
     const start = points[index - 1];
     const { x, y } = points[index];
+    const dx = x - start.x;
+    const dy = y - start.y;
+    const isReversal = dx * previousDx + dy * previousDy < 0;
+    previousDx = dx;
+    previousDy = dy;
     const isOutside =
       (x < minX && start.x < minX) ||
       (x > maxX && start.x > maxX) ||
       (y < minY && start.y < minY) ||
       (y > maxY && start.y > maxY);
-    if (isOutside) {
+    if (isOutside || isReversal) {
       appendStroke(mesh, points, firstIndex, index - 1, halfWidth);
-      firstIndex = index;
+      firstIndex = isOutside ? index : index - 1;
     }
   }
   appendStroke(mesh, points, firstIndex, points.length - 1, halfWidth);
