@@ -1,4 +1,3 @@
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Size } from '../../src/utils/interaction/viewport';
 import { createIdentitySource } from '../../src/utils/scene/identity';
@@ -42,8 +41,7 @@ async function solveFiles(): Promise<void> {
     throw new Error('At least one FILE is required.');
   }
   for (const path of paths) {
-    // npm runs scripts in the project root. INIT_CWD is the caller's directory.
-    const file = openLocalFile(resolve(process.env.INIT_CWD ?? '', path));
+    const file = openLocalFile(path);
     const result = await readSceneFile(file, createIdentitySource());
     if (result.isValid) {
       console.log(JSON.stringify(solveScene(result.value, size, seconds)));

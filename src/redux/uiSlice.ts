@@ -19,7 +19,7 @@ export interface Notice {
 }
 
 export interface UiState {
-  /** The inspector of a selected charge takes precedence over this panel. */
+  /** Null while the inspector of a selected charge is open. */
   panel: PanelName | null;
   /** A queue, because a file can arrive while another prompt is open. */
   prompts: { id: string; prompt: Prompt }[];

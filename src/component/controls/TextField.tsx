@@ -40,7 +40,6 @@ export function TextField({
           disableFullscreenUI
           enterKeyHint="done"
           keyboardAppearance={dark ? 'dark' : 'light'}
-          placeholderTextColor={colors.onSurfaceVariant}
           style={[styles.input, { color: colors.onSurface }]}
           {...inputProps}
         />

@@ -25,13 +25,17 @@ export function WorkspaceEmitterBar({
     status => status.hasKeptPaths,
   );
   const particleCount = useSharedValue(frameLoop.getStatus().particleCount);
-  useEffect(
-    () =>
-      frameLoop.subscribeToStatus(() =>
-        particleCount.set(frameLoop.getStatus().particleCount),
-      ),
-    [frameLoop, particleCount],
-  );
+  useEffect(() => {
+    // On phones each `set` posts to the UI thread, even for an equal value.
+    let previousCount: number | null = null;
+    return frameLoop.subscribeToStatus(() => {
+      const count = frameLoop.getStatus().particleCount;
+      if (count !== previousCount) {
+        previousCount = count;
+        particleCount.set(count);
+      }
+    });
+  }, [frameLoop, particleCount]);
 
   return (
     <EmitterBar

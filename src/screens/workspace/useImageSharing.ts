@@ -1,4 +1,4 @@
-import { useRef, type RefObject } from 'react';
+import type { RefObject } from 'react';
 import type { FieldCanvasHandle } from '../../component/canvas/FieldCanvas';
 import { shareImage } from '../../redux/flows/sharing';
 import { useAppDispatch } from '../../redux/hooks';
@@ -10,22 +10,16 @@ export function useImageSharing(
   canvasRef: RefObject<FieldCanvasHandle | null>,
 ): () => void {
   const dispatch = useAppDispatch();
-  const isCapturing = useRef(false);
   return () => {
     const canvas = canvasRef.current;
-    if (!canvas || isCapturing.current) {
+    if (!canvas || frameLoop.isCapturing) {
       return;
     }
-    isCapturing.current = true;
     dispatch(
       shareImage(capture =>
-        frameLoop
-          .captureCleanFrame(() =>
-            capture.captureCanvas(canvas.getCaptureTarget()),
-          )
-          .finally(() => {
-            isCapturing.current = false;
-          }),
+        frameLoop.captureCleanFrame(() =>
+          capture.captureCanvas(canvas.getCaptureTarget()),
+        ),
       ),
     );
   };

@@ -17,7 +17,7 @@ export interface Stroke {
   cap?: StrokeCap;
 }
 
-// One paint per palette colour, kept for the life of the app.
+// One paint per palette colour and alpha, kept for the life of the app.
 const fillPaints = new Map<string, SkPaint>();
 const strokePaints = new Map<string, SkPaint>();
 

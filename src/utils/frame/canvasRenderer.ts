@@ -8,7 +8,7 @@ import type { AnnotationContext } from '../drawing/paintContext';
 import { paintPaths } from '../drawing/particles';
 import { recordPicture } from '../drawing/primitives';
 import type { Point } from '../physics/geometry';
-import type { FieldLayers } from '../physics/layers';
+import { countLines, type FieldLayers } from '../physics/layers';
 import type { Charge } from '../scene/types';
 import { PictureCache } from './pictureCache';
 
@@ -37,10 +37,6 @@ function hasChanged<Value extends object>(
 ): boolean {
   const keys = Object.keys(next) as (keyof Value)[];
   return !previous || keys.some(key => previous[key] !== next[key]);
-}
-
-function countLines({ lineBatches }: FieldLayers): number {
-  return lineBatches.reduce((count, batch) => count + batch.lines.length, 0);
 }
 
 /**

@@ -41,6 +41,8 @@ function waitForFrame(): Promise<number> {
  */
 export class FrameLoop {
   readonly drags: DragTracker;
+  /** True for the duration of `captureCleanFrame`. */
+  isCapturing = false;
 
   private readonly solver = createFieldSolver(getTimeMs);
   private readonly player: ParticlePlayer;
@@ -49,9 +51,8 @@ export class FrameLoop {
   private canvas: { renderer: CanvasRenderer; textShaper: TextShaper } | null =
     null;
   private appliedPreview: DragPreview | null = null;
-  private frameRequestId: number | null = null;
+  private isFrameRequested = false;
   private cardCorner: Corner = 'bottomLeft';
-  private isCapturing = false;
 
   constructor(
     private input: CanvasInput,
@@ -153,7 +154,7 @@ export class FrameLoop {
     try {
       do {
         await waitForFrame();
-      } while (this.frameRequestId !== null);
+      } while (this.isFrameRequested);
       for (let index = 0; index < PRESENTATION_FRAME_COUNT; index++) {
         await waitForFrame();
       }
@@ -173,11 +174,12 @@ export class FrameLoop {
   }
 
   private requestFrame(): void {
-    if (this.frameRequestId !== null || !this.input.isVisible) {
+    if (this.isFrameRequested || !this.input.isVisible) {
       return;
     }
-    this.frameRequestId = requestAnimationFrame(timeMs => {
-      this.frameRequestId = null;
+    this.isFrameRequested = true;
+    requestAnimationFrame(timeMs => {
+      this.isFrameRequested = false;
       try {
         this.runFrame(timeMs);
       } catch (error) {

@@ -1,16 +1,15 @@
-import {
-  clampPoint,
-  expandBounds,
-  getDistance,
-  type Point,
-} from '../physics/geometry';
+import { clampPoint, getDistance, type Point } from '../physics/geometry';
 import type { EmitterSettings } from '../physics/particles/emitter';
 import { WORLD_BOUNDS } from '../scene/limits';
 import type { Charge } from '../scene/types';
 import { getDraggedAim } from './emitterHandle';
 import type { DragTarget, InteractionContext } from './hitTest';
-import { convertToScreen, convertToWorld, OBJECT_MARGIN } from './viewport';
-import { getReachablePoint, isInRemovalZone } from './screenRegions';
+import { convertToScreen, convertToWorld } from './viewport';
+import {
+  getReachableMarkerPoint,
+  getReachablePoint,
+  isInRemovalZone,
+} from './screenRegions';
 
 /** One pointer from press to release. Points are in screen coordinates. */
 export interface Drag {
@@ -71,8 +70,10 @@ function getEmitterChanges(
     const marker = convertToScreen(viewport, scene.emitter);
     return getDraggedAim(scene.emitter, marker, target.center, center);
   }
-  const area = expandBounds(layout.freeArea, -OBJECT_MARGIN);
-  const position = convertToWorld(viewport, clampPoint(center, area));
+  const position = convertToWorld(
+    viewport,
+    getReachableMarkerPoint(layout, center),
+  );
   return clampPoint(position, WORLD_BOUNDS);
 }
 
@@ -160,9 +161,8 @@ export function isSceneReachable(context: InteractionContext): boolean {
   const { scene, viewport, layout } = context;
   const tolerance = 1;
   const marker = convertToScreen(viewport, scene.emitter);
-  const emitterArea = expandBounds(layout.freeArea, -OBJECT_MARGIN);
   return (
-    getDistance(marker, clampPoint(marker, emitterArea)) < tolerance &&
+    getDistance(marker, getReachableMarkerPoint(layout, marker)) < tolerance &&
     scene.charges.every(charge => {
       const center = convertToScreen(viewport, charge);
       return getDistance(center, getReachablePoint(layout, center)) < tolerance;

@@ -6,7 +6,7 @@ import {
   type Bounds,
   type Point,
 } from '../physics/geometry';
-import { getScreenBounds } from './viewport';
+import { getScreenBounds, OBJECT_MARGIN } from './viewport';
 import type { FormFactor, WorkspaceLayout } from './workspaceLayout';
 
 const EDGE_BAND_WIDTH = 16;
@@ -19,12 +19,16 @@ const TOOLBAR_EXTENSIONS: Record<FormFactor, Partial<Bounds>> = {
   tablet: { minX: -Infinity },
 };
 
+function getInterior(layout: WorkspaceLayout): Bounds {
+  return expandBounds(getScreenBounds(layout), -EDGE_BAND_WIDTH);
+}
+
 /** True where a dragged charge counts as having left the canvas. */
 export function isInRemovalZone(
   layout: WorkspaceLayout,
   point: Point,
 ): boolean {
-  const interior = expandBounds(getScreenBounds(layout), -EDGE_BAND_WIDTH);
+  const interior = getInterior(layout);
   const toolbar = {
     ...layout.toolbar,
     ...TOOLBAR_EXTENSIONS[layout.formFactor],
@@ -37,7 +41,7 @@ export function getReachablePoint(
   layout: WorkspaceLayout,
   point: Point,
 ): Point {
-  const interior = expandBounds(getScreenBounds(layout), -EDGE_BAND_WIDTH);
+  const interior = getInterior(layout);
   const onScreen = clampPoint(point, interior);
   const isCovered = [layout.titleStrip, layout.toolbar, layout.emitterBar].some(
     control => containsPoint(control, onScreen),
@@ -50,6 +54,14 @@ export function getReachablePoint(
   return isCovered || isInSystemRegion
     ? clampPoint(point, expandBounds(layout.freeArea, -EDGE_BAND_WIDTH))
     : onScreen;
+}
+
+/** The emitter's marker keeps a wider margin, which leaves room for its handle. */
+export function getReachableMarkerPoint(
+  { freeArea }: WorkspaceLayout,
+  point: Point,
+): Point {
+  return clampPoint(point, expandBounds(freeArea, -OBJECT_MARGIN));
 }
 
 /**

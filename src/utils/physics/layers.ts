@@ -59,3 +59,7 @@ export interface FieldLayers {
   contours: readonly Contour[];
   heat: HeatGrid | null;
 }
+
+export function countLines({ lineBatches }: FieldLayers): number {
+  return lineBatches.reduce((count, batch) => count + batch.lines.length, 0);
+}
